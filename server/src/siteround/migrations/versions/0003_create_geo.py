@@ -1,0 +1,13 @@
+"""Create geo."""
+
+
+revision = "0003"
+down_revision = "0002"
+
+
+def upgrade() -> None:
+    pass
+
+
+def downgrade() -> None:
+    pass

@@ -1,0 +1,51 @@
+"""Celery configuration, and enqueueing from a request."""
+
+from datetime import timedelta
+from typing import Annotated, Any
+
+from celery import Celery
+from fastapi import Depends, Request
+from sqlalchemy import event
+
+from siteround.dependencies import DatabaseSession
+from siteround.settings import Settings
+
+TASK_PACKAGES = ["siteround.dispatch", "siteround.mail", "siteround.media"]
+
+
+def create_celery(settings: Settings) -> Celery:
+    celery = Celery("siteround", broker=settings.celery_broker_url)
+    celery.conf.update(
+        task_acks_late=True,
+        task_ignore_result=True,
+        worker_prefetch_multiplier=1,
+        broker_connection_retry_on_startup=True,
+        beat_schedule={
+            "purge-deleted-media": {
+                "task": "siteround.media.tasks.purge_deleted_media",
+                "schedule": timedelta(hours=1),
+            }
+        },
+    )
+    celery.autodiscover_tasks(TASK_PACKAGES)
+    return celery
+
+
+class TaskQueue:
+    """Sends tasks to the broker after the request's transaction commits."""
+
+    def __init__(self, request: Request, session: DatabaseSession) -> None:
+        self._celery: Celery = request.app.state.celery
+        self._session = session
+
+    def enqueue_task(self, task_name: str, arguments: dict[str, Any]) -> None:
+        # kwargsrepr keeps the arguments, which can hold codes and tokens, out of the worker's log.
+        event.listen(
+            self._session,
+            "after_commit",
+            lambda _: self._celery.send_task(task_name, kwargs=arguments, kwargsrepr="{...}"),
+            once=True,
+        )
+
+
+RequestTaskQueue = Annotated[TaskQueue, Depends()]

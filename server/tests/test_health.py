@@ -1,0 +1,2 @@
+def test_health_reports_ok_when_the_database_responds(client):
+    assert client.get("/health").json() == {"status": "ok"}
