@@ -1,0 +1,10 @@
+export const MAX_JOB_NAME_LENGTH = 60;
+export const MAX_PLACE_LABEL_LENGTH = 200;
+export const MAX_PLACE_ADDRESS_LENGTH = 500;
+export const MAX_DWELL_MIN = 480;
+export const MAX_NOTE_LENGTH = 1000;
+export const MAX_ENTRIES_PER_STOP = 5;
+export const MAX_STOPS_PER_JOB = 1000;
+export const MAX_PHOTO_SIDE_PX = 1600;
+export const MAX_CLIP_DURATION_S = 300;
+export const MAX_MEDIA_BYTES = 25 * 1024 * 1024;
