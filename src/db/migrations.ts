@@ -1,0 +1,106 @@
+import type { Database } from '../platform/database';
+
+/**
+ * Element N upgrades schema version N to N + 1. Never change a released
+ * element. The SQL must run on SQLite 3.9, which Android 7 ships.
+ */
+const MIGRATIONS: string[][] = [
+  [
+    `CREATE TABLE metadata (
+      key TEXT PRIMARY KEY NOT NULL,
+      value TEXT NOT NULL
+    )`,
+    `CREATE TABLE jobs (
+      id TEXT PRIMARY KEY NOT NULL,
+      name TEXT NOT NULL,
+      date TEXT NOT NULL,
+      departureTime TEXT NOT NULL,
+      startJson TEXT NOT NULL,
+      endMode TEXT NOT NULL,
+      endJson TEXT NOT NULL,
+      endLegJson TEXT NOT NULL,
+      defaultDwellMin INTEGER NOT NULL,
+      manualOrder INTEGER NOT NULL,
+      state TEXT NOT NULL,
+      stateBeforeArchive TEXT,
+      pinnedStopId TEXT,
+      shared INTEGER NOT NULL,
+      sharedFrom TEXT,
+      returnedAt TEXT,
+      totalDistanceM INTEGER,
+      totalDurationS INTEGER,
+      updatedAt TEXT NOT NULL,
+      revision INTEGER NOT NULL,
+      syncState TEXT NOT NULL
+    )`,
+    'CREATE INDEX jobsByDate ON jobs (date, departureTime, id)',
+    `CREATE TABLE stops (
+      id TEXT PRIMARY KEY NOT NULL,
+      jobId TEXT NOT NULL REFERENCES jobs (id) ON DELETE CASCADE,
+      label TEXT NOT NULL,
+      address TEXT NOT NULL,
+      lat REAL NOT NULL,
+      lng REAL NOT NULL,
+      seq INTEGER NOT NULL,
+      windowStart TEXT,
+      windowEnd TEXT,
+      status TEXT NOT NULL,
+      statusAt TEXT,
+      statusReason TEXT,
+      arrivedAt TEXT,
+      withdrawnAt TEXT,
+      travelDurationS INTEGER,
+      travelDistanceM INTEGER,
+      legPolyline TEXT
+    )`,
+    'CREATE INDEX stopsByJob ON stops (jobId, status)',
+    `CREATE TABLE entries (
+      id TEXT PRIMARY KEY NOT NULL,
+      stopId TEXT NOT NULL REFERENCES stops (id) ON DELETE CASCADE,
+      dwellMin INTEGER NOT NULL,
+      note TEXT NOT NULL,
+      createdAt TEXT NOT NULL
+    )`,
+    'CREATE INDEX entriesByStop ON entries (stopId)',
+    `CREATE TABLE media (
+      id TEXT PRIMARY KEY NOT NULL,
+      stopId TEXT NOT NULL REFERENCES stops (id) ON DELETE CASCADE,
+      kind TEXT NOT NULL,
+      durationS INTEGER,
+      createdAt TEXT NOT NULL,
+      localUri TEXT NOT NULL,
+      remoteKey TEXT,
+      uploadState TEXT NOT NULL,
+      uploadErrorCode TEXT
+    )`,
+    'CREATE INDEX mediaByStop ON media (stopId)',
+    `CREATE TABLE outbox (
+      sequence INTEGER PRIMARY KEY AUTOINCREMENT,
+      id TEXT NOT NULL UNIQUE,
+      jobId TEXT NOT NULL,
+      op TEXT NOT NULL,
+      payload TEXT NOT NULL,
+      attempts INTEGER NOT NULL,
+      nextTryAt TEXT NOT NULL
+    )`,
+    'CREATE INDEX outboxByJob ON outbox (jobId)',
+  ],
+];
+
+export async function migrateDatabase(database: Database): Promise<void> {
+  const [{ user_version: version }] = await database.queryRows<{
+    user_version: number;
+  }>('PRAGMA user_version');
+  if (version > MIGRATIONS.length) {
+    throw new Error(
+      `schema version must be at most ${MIGRATIONS.length}, got ${version}`,
+    );
+  }
+  for (let index = version; index < MIGRATIONS.length; index++) {
+    const statements = [
+      ...MIGRATIONS[index],
+      `PRAGMA user_version = ${index + 1}`,
+    ];
+    await database.executeBatch(statements.map(sql => ({ sql })));
+  }
+}

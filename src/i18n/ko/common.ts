@@ -1,0 +1,88 @@
+import type { common as english } from '../en/common';
+import type { KoreanStrings } from '../types';
+
+export const common: KoreanStrings<typeof english> = {
+  appName: 'Siteround',
+  back: '뒤로',
+  cancel: '취소',
+  close: '닫기',
+  confirm: '확인',
+  delete: '삭제',
+  edit: '수정',
+  moreActions: '더 보기',
+  openSettings: '설정 열기',
+  retry: '다시 시도',
+  save: '저장',
+  undo: '실행 취소',
+  loading: '불러오는 중',
+  clearField: '{{label}} 지우기',
+  tabs: { jobs: '작업', company: '회사' },
+  estimate: '예상',
+  estimateShort: '예상',
+  lateBy: '{{duration}} 지연',
+  window: { from: '{{time}}부터', by: '{{time}}까지' },
+  units: {
+    minutes: '{{minutes}}분',
+    hours: '{{hours}}시간',
+    hoursAndMinutes: '{{hours}}시간 {{minutes}}분',
+    nextDay_other: '{{time}} +{{count}}일',
+  },
+  datePatterns: {
+    date: 'M월 d일 (EEE)',
+    dateWithYear: 'yyyy년 M월 d일 (EEE)',
+    twelveHourTime: 'aaaa h:mm',
+  },
+  jobState: {
+    draft: '작성 중',
+    planned: '계획됨',
+    in_progress: '진행 중',
+    completed: '완료',
+    archived: '보관됨',
+  },
+  jobBadge: {
+    shared: '공유됨',
+    sharedBy: '{{name}} 님이 공유',
+    returned: '반납됨',
+    conflict: '충돌',
+  },
+  stopStatus: {
+    pending: '대기',
+    arrived: '도착',
+    done: '완료',
+    skipped: '건너뜀',
+    failed: '실패',
+    withdrawn: '재배정됨',
+  },
+  statusReason: {
+    nobody_there: '부재중',
+    no_access: '출입 불가',
+    wrong_address: '주소 오류',
+    out_of_time: '시간 부족',
+    cancelled: '방문 취소',
+    other: '기타 사유',
+  },
+  stopNumber: '{{number}}번 방문지',
+  dwellField: {
+    minutes: '{{label}} (분)',
+    error: '0부터 {{max}} 사이의 정수를 분 단위로 입력하세요.',
+  },
+  errors: {
+    saveFailed: '변경 사항을 저장하지 못했어요. 다시 시도해 주세요.',
+    storageFull:
+      '휴대폰 저장 공간이 부족해요. 공간을 비운 뒤 다시 시도해 주세요.',
+    unreachable: '회사 서비스에 연결할 수 없어요. 다시 시도해 주세요',
+    loadTitle: '열 수 없어요',
+    loadMessage: '휴대폰 저장소를 읽지 못했어요. 삭제된 내용은 없어요.',
+    crashTitle: '문제가 발생했어요',
+    crashMessage:
+      '작업 내용은 이 휴대폰에 저장되어 있어요. 다시 시도해 주세요.',
+    jobMissingTitle: '더 이상 없는 작업이에요',
+    jobMissingMessage: '이 휴대폰이나 회사에서 삭제되었어요.',
+  },
+  discard: {
+    title: '변경 사항을 버릴까요?',
+    message: '입력한 내용이 아직 저장되지 않았어요.',
+    confirm: '버리기',
+    cancel: '계속 수정',
+  },
+};

@@ -1,0 +1,4 @@
+import type { settings as english } from '../en/settings';
+import type { KoreanStrings } from '../types';
+
+export const settings: KoreanStrings<typeof english> = {};

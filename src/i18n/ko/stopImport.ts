@@ -1,0 +1,4 @@
+import type { stopImport as english } from '../en/stopImport';
+import type { KoreanStrings } from '../types';
+
+export const stopImport: KoreanStrings<typeof english> = {};
