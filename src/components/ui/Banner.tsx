@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '../../theme/ThemeContext';
+import { radii, spacing, type Tone, tones } from '../../theme/tokens';
+import { Button } from './Button';
+import { Icon, type IconDefinition } from './Icon';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+interface BannerProps {
+  tone: Tone;
+  icon: IconDefinition;
+  title: string;
+  message?: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Banner({
+  tone,
+  icon,
+  title,
+  message,
+  action,
+}: BannerProps): ReactElement {
+  const colors = useColors();
+  const { foreground, background } = tones[tone];
+  const backgroundColor = colors[tone === 'neutral' ? 'surface' : background];
+  const borderColor = colors.outlineVariant;
+  useAnnouncement(tone === 'error' ? title : undefined);
+  return (
+    <View style={[styles.banner, { backgroundColor, borderColor }]}>
+      <View
+        accessible
+        role={tone === 'error' ? 'alert' : 'status'}
+        style={styles.content}
+      >
+        <Icon icon={icon} color={foreground} />
+        <View style={styles.texts}>
+          <Text variant="bodyStrong">{title}</Text>
+          {message ? (
+            <Text variant="caption" color="onSurfaceVariant">
+              {message}
+            </Text>
+          ) : null}
+        </View>
+      </View>
+      {action && (
+        <Button
+          variant="text"
+          size="compact"
+          tone={tone === 'neutral' ? 'primary' : tone}
+          {...action}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.xs,
+    borderWidth: 1,
+    borderRadius: radii.control,
+  },
+  content: {
+    flexGrow: 1,
+    flexBasis: 200,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
+  texts: { flex: 1 },
+});

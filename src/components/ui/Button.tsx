@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { useColors } from '../../theme/ThemeContext';
+import { radii, sizes, spacing, type Tone, tones } from '../../theme/tokens';
+import { Icon, type IconDefinition } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ButtonProps extends Omit<TouchableProps, 'children' | 'onPress'> {
+  label: string;
+  onPress: () => void;
+  icon?: IconDefinition;
+  variant?: 'filled' | 'tonal' | 'text';
+  tone?: Tone;
+  size?: 'compact' | 'regular' | 'driving';
+  /** Shows a spinner and ignores presses. */
+  isLoading?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  icon,
+  variant = 'filled',
+  tone = 'primary',
+  size = 'regular',
+  isLoading = false,
+  style,
+  ...touchableProps
+}: ButtonProps): ReactElement {
+  const colors = useColors();
+  const { foreground, background } = tones[tone];
+  const contentColor = variant === 'filled' ? 'onPrimary' : foreground;
+  const backgroundColor = {
+    filled: colors[foreground],
+    tonal: colors[background],
+    text: undefined,
+  }[variant];
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      onPress={isLoading ? undefined : () => onPress()}
+      {...touchableProps}
+      style={[styles.button, styles[size], { backgroundColor }, style]}
+    >
+      {isLoading && (
+        <ActivityIndicator aria-hidden size={16} color={colors[contentColor]} />
+      )}
+      {icon && !isLoading && <Icon icon={icon} color={contentColor} />}
+      <Text
+        variant={size === 'compact' ? 'bodyStrong' : 'bodyLargeStrong'}
+        color={contentColor}
+        align="center"
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    maxWidth: '100%',
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+  },
+  compact: { paddingHorizontal: spacing.md },
+  regular: { minHeight: sizes.button, paddingHorizontal: spacing.lg },
+  driving: { minHeight: sizes.drivingButton, paddingHorizontal: spacing.md },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+import { sizes } from '../../theme/tokens';
+
+export interface TouchableProps extends PressableProps {
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The base of every control: a role, a 48-point target and press feedback. */
+export function Touchable({ style, ...props }: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        props.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.45 },
+});

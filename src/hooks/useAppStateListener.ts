@@ -1,0 +1,19 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState, type AppStateStatus } from 'react-native';
+
+/** Calls `listener` whenever the app enters `targetState`. */
+export function useAppStateListener(
+  targetState: AppStateStatus,
+  listener: () => void,
+): void {
+  const handleChange = useEffectEvent((state: AppStateStatus) => {
+    if (state === targetState) {
+      listener();
+    }
+  });
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', handleChange);
+    return () => subscription.remove();
+  }, []);
+}
