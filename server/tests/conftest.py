@@ -63,5 +63,20 @@ def session(app):
 
 
 @pytest.fixture
-def factory(session, settings):
-    return Factory(session, settings)
+def factory(app, session):
+    return Factory(app, session)
+
+
+@pytest.fixture
+def admin(factory):
+    return factory.create_admin(email="admin@example.com")
+
+
+@pytest.fixture
+def admin_client(factory, admin):
+    return factory.create_admin_client(admin)
+
+
+@pytest.fixture
+def console_client(factory):
+    return factory.create_console_client()

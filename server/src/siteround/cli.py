@@ -4,6 +4,7 @@ import json
 
 import typer
 
+from siteround.cli_errors import ErrorReportingGroup
 from siteround.companies import commands as companies
 from siteround.database import run_migrations
 from siteround.devices import commands as devices
@@ -12,7 +13,12 @@ from siteround.main import create_unconfigured_app
 from siteround.settings import Settings
 from siteround.sync import commands as sync
 
-app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+app = typer.Typer(
+    cls=ErrorReportingGroup,
+    no_args_is_help=True,
+    add_completion=False,
+    pretty_exceptions_enable=False,
+)
 app.add_typer(companies.app, name="company")
 app.add_typer(devices.app, name="link-code")
 app.add_typer(geo.app, name="geo")

@@ -5,9 +5,12 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
+from fastapi.responses import RedirectResponse
 
 from siteround.database import create_database_engine, create_session_factory
 from siteround.errors import register_error_handlers
+from siteround.log_filters import install_log_filters
+from siteround.middleware import BodyLimitMiddleware, SecurityHeadersMiddleware
 from siteround.routes import router
 from siteround.settings import Settings
 from siteround.task_queue import create_celery
@@ -43,4 +46,10 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.engine = create_database_engine(settings.database_url)
     app.state.session_factory = create_session_factory(app.state.engine)
     app.state.celery = create_celery(settings)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(SecurityHeadersMiddleware, uses_tls=settings.uses_tls)
+    if settings.console_directory is not None:
+        app.frontend("/console", directory=settings.console_directory, fallback="index.html")
+        app.add_route("/", lambda _: RedirectResponse("/console/"), include_in_schema=False)
+    install_log_filters()
     return app

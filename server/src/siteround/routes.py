@@ -3,6 +3,7 @@
 from fastapi import APIRouter
 
 from siteround import health
+from siteround.audit import router as audit
 from siteround.auth import router as auth
 from siteround.companies import router as companies
 from siteround.devices import router as devices
@@ -25,5 +26,5 @@ router = APIRouter(
         BadRequestError, PayloadTooLargeError, InvalidRequestError, ServiceUnavailableError
     )
 )
-for module in (health, auth, companies, devices, jobs, sync, media, events, geo, dispatch):
+for module in (health, auth, companies, devices, audit, jobs, sync, media, events, geo, dispatch):
     router.include_router(module.router)

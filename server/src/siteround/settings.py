@@ -11,7 +11,7 @@ class Settings(BaseSettings):
 
     database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
     secret_key: SecretStr = Field(min_length=32)
-    public_url: str = "http://127.0.0.1:8000"
+    public_url: str = Field(default="http://127.0.0.1:8000", pattern=r"^https?://[^/]+/?$")
     media_directory: Path = Path("media")
     console_directory: Path | None = None
     osrm_url: str = "http://127.0.0.1:5000"
@@ -23,3 +23,7 @@ class Settings(BaseSettings):
     smtp_password: SecretStr = SecretStr("")
     smtp_starttls: bool = True
     smtp_sender: str = "siteround@example.com"
+
+    @property
+    def uses_tls(self) -> bool:
+        return self.public_url.startswith("https://")

@@ -5,12 +5,16 @@ from typing import Annotated, Any
 
 from celery import Celery
 from fastapi import Depends, Request
+from kombu.exceptions import OperationalError
 from sqlalchemy import event
 
 from siteround.dependencies import DatabaseSession
+from siteround.errors import ServiceUnavailableError
 from siteround.settings import Settings
 
-TASK_PACKAGES = ["siteround.dispatch", "siteround.mail", "siteround.media"]
+TASK_PACKAGES = ["siteround.auth", "siteround.dispatch", "siteround.mail", "siteround.media"]
+# Replaces a task's arguments, which can hold codes and tokens, in the worker's log.
+REDACTED_ARGUMENTS = "{...}"
 
 
 def create_celery(settings: Settings) -> Celery:
@@ -39,13 +43,25 @@ class TaskQueue:
         self._session = session
 
     def enqueue_task(self, task_name: str, arguments: dict[str, Any]) -> None:
-        # kwargsrepr keeps the arguments, which can hold codes and tokens, out of the worker's log.
+        self._require_broker()
         event.listen(
             self._session,
             "after_commit",
-            lambda _: self._celery.send_task(task_name, kwargs=arguments, kwargsrepr="{...}"),
+            lambda _: self._celery.send_task(
+                task_name, kwargs=arguments, kwargsrepr=REDACTED_ARGUMENTS
+            ),
             once=True,
         )
+
+    def _require_broker(self) -> None:
+        """Fail before the commit, so that no change is saved without its task."""
+        try:
+            with self._celery.connection_for_write() as connection:
+                connection.ensure_connection(max_retries=0)
+        except OperationalError as error:
+            raise ServiceUnavailableError(
+                "queue_unavailable", "The task broker is unavailable"
+            ) from error
 
 
 RequestTaskQueue = Annotated[TaskQueue, Depends()]

@@ -2,7 +2,7 @@ from datetime import UTC, date, datetime, timedelta
 from typing import Literal
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Text
+from sqlalchemy import ForeignKey, Index, Text, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from siteround.database import Base
@@ -30,6 +30,10 @@ class Company(Base):
     travel_time_factor: Mapped[float] = mapped_column(default=1.0)
 
     @property
+    def grace_end_date(self) -> date:
+        return self.contract_end_date + GRACE_PERIOD
+
+    @property
     def contract_state(self) -> ContractState:
         if self.is_suspended:
             return "suspended"
@@ -45,6 +49,15 @@ class Company(Base):
 
 class Member(Base):
     __tablename__ = "members"
+    # The email address identifies an admin at sign-in, so it is unique across companies.
+    __table_args__ = (
+        Index(
+            "uq_members_admin_email",
+            "email",
+            unique=True,
+            postgresql_where=text("role = 'admin' AND removed_at IS NULL"),
+        ),
+    )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     company_id: Mapped[UUID] = mapped_column(
@@ -53,7 +66,12 @@ class Member(Base):
     name: Mapped[str]
     email: Mapped[str | None]
     role: Mapped[Role] = mapped_column(Text, default="member")
+    # Set only while the member is an admin who has accepted the invitation.
+    password_hash: Mapped[str | None]
     # A removed member keeps its row, because its jobs still name it as their owner.
     removed_at: Mapped[datetime | None]
 
     company: Mapped[Company] = relationship(lazy="joined", innerjoin=True)
+
+
+IS_ACTIVE_ADMIN = (Member.role == "admin") & Member.removed_at.is_(None)
