@@ -1,0 +1,105 @@
+import { estimateTravel } from '../geo/travelEstimate';
+import type { Place, TravelMatrix } from '../geo/types';
+import { getEndPlace, getRoutePlaces } from '../job/legs';
+import { getDwellMin, isStopPending, isStopRouted } from '../job/stopQueries';
+import type { Job, Stop } from '../job/types';
+import { computeSchedule } from '../schedule/computeSchedule';
+import { parseWallClockTime } from '../time/wallClock';
+import type { RoutingProblem, Task } from './types';
+
+const WAIT_WEIGHT = 0.5;
+
+/** Road travel between the places of a job. */
+export interface PlaceMatrix extends TravelMatrix {
+  indexByPlace: Map<Place, number>;
+}
+
+/** Returns the stops whose order Optimize may change. */
+export function getMovableStops(job: Job): Stop[] {
+  return job.manualOrder
+    ? []
+    : job.stops.filter(
+        stop => isStopPending(stop) && stop.id !== job.pinnedStopId,
+      );
+}
+
+/**
+ * Returns the visited stops, then the pinned stop. Visits are in order of
+ * arrival, so that the rest of the route continues from the latest one.
+ */
+export function getLeadingStops({ stops, pinnedStopId }: Job): Stop[] {
+  const getTimestamp = (stop: Stop): number =>
+    new Date(stop.arrivedAt ?? 0).getTime();
+  return [
+    ...stops
+      .filter(stop => isStopRouted(stop) && !isStopPending(stop))
+      .sort((a, b) => getTimestamp(a) - getTimestamp(b) || a.seq - b.seq),
+    ...stops.filter(stop => isStopPending(stop) && stop.id === pinnedStopId),
+  ];
+}
+
+/** A null destination is the end of an open route, which costs nothing. */
+function* buildDurations(
+  origins: Place[],
+  destinations: (Place | null)[],
+  matrix: PlaceMatrix,
+): Task<Float64Array[]> {
+  const getIndex = (place: Place | null): number =>
+    (place && matrix.indexByPlace.get(place)) ?? -1;
+  const columnIndexes = destinations.map(getIndex);
+  const durations: Float64Array[] = [];
+  for (const origin of origins) {
+    const roadDurations = matrix.durations[getIndex(origin)] ?? [];
+    const row = new Float64Array(destinations.length);
+    destinations.forEach((destination, node) => {
+      if (destination) {
+        row[node] =
+          roadDurations[columnIndexes[node]] ??
+          estimateTravel(origin, destination).travelDurationS;
+      }
+    });
+    durations.push(row);
+    yield 0;
+  }
+  return durations;
+}
+
+/**
+ * Builds the problem of ordering the movable stops. It starts where and when
+ * the last leading stop is left.
+ */
+export function* buildJobProblem(
+  job: Job,
+  matrix: PlaceMatrix,
+  now: Date,
+): Task<RoutingProblem> {
+  const leadingJob: Job = {
+    ...job,
+    stops: getLeadingStops(job),
+    endMode: 'none',
+    end: null,
+  };
+  const startTimeS = computeSchedule(leadingJob, now).finishTimeS;
+  const stops = getMovableStops(job);
+  const places = stops.map(stop => stop.place);
+  const dwellTimes = stops.map(
+    stop => getDwellMin(stop, job.defaultDwellMin) * 60,
+  );
+  const windowStarts = stops.map(({ windowStart }) =>
+    windowStart ? Math.max(0, parseWallClockTime(windowStart) - startTimeS) : 0,
+  );
+  const windowEnds = stops.map(({ windowEnd }) =>
+    windowEnd ? parseWallClockTime(windowEnd) - startTimeS : Infinity,
+  );
+  return {
+    durations: yield* buildDurations(
+      [...getRoutePlaces(leadingJob).slice(-1), ...places],
+      [getEndPlace(job), ...places],
+      matrix,
+    ),
+    dwellTimes: [0, ...dwellTimes],
+    windowStarts: [0, ...windowStarts],
+    windowEnds: [Infinity, ...windowEnds],
+    waitWeight: WAIT_WEIGHT,
+  };
+}
