@@ -1,0 +1,105 @@
+import isEqual from 'fast-deep-equal';
+import {
+  LngLatBounds,
+  type Map as MapLibreMap,
+  type PaddingOptions,
+} from 'maplibre-gl';
+import type { Coordinates } from '../../src/domain/geo/types';
+import type { MapScene } from '../../src/domain/map/protocol';
+import { transitionDurationMs } from '../../src/theme/tokens';
+import type { RouteFeature } from './routeFeatures';
+
+/** The zoom for a single location, and the limit when routes are fitted. */
+export const STREET_ZOOM = 16;
+/** The strip above the bottom inset that holds the attribution and buttons. */
+export const CONTROLS_HEIGHT = 60;
+
+const INTERACTIVE_MARGINS = { top: 42, side: 32, bottom: CONTROLS_HEIGHT + 6 };
+const PREVIEW_MARGINS = { top: 18, side: 20, bottom: 24 };
+/** MapLibre refuses a fit whose padding leaves no space. */
+const MAX_PADDING_FRACTION = 0.9;
+
+export interface Camera {
+  /** Keeps the routes fitted, unless the user has moved the map. */
+  setScene(scene: MapScene, features: RouteFeature[]): void;
+  fitRoutes(): void;
+  setCenter(center: Coordinates, zoom?: number): void;
+}
+
+function computeBounds(scene: MapScene, features: RouteFeature[]) {
+  const bounds = new LngLatBounds();
+  scene.routes.forEach(({ start }) => bounds.extend(start));
+  for (const { geometry } of features) {
+    const positions =
+      geometry.type === 'Point' ? [geometry.coordinates] : geometry.coordinates;
+    positions.forEach(([lng, lat]) => bounds.extend([lng, lat]));
+  }
+  return bounds;
+}
+
+function computePadding({ mode, insets }: MapScene): PaddingOptions {
+  const margins = mode === 'preview' ? PREVIEW_MARGINS : INTERACTIVE_MARGINS;
+  const top = insets.top + margins.top;
+  const bottom = insets.bottom + margins.bottom;
+  const maxPadding = window.innerHeight * MAX_PADDING_FRACTION;
+  const scale = Math.min(1, maxPadding / (top + bottom));
+  return {
+    top: top * scale,
+    bottom: bottom * scale,
+    left: margins.side,
+    right: margins.side,
+  };
+}
+
+export function createCamera(map: MapLibreMap, initialScene: MapScene): Camera {
+  let scene = initialScene;
+  let bounds = new LngLatBounds();
+  let isAutoFitEnabled = initialScene.initialCenter === null;
+
+  function applyAutoFit(duration: number): void {
+    if (isAutoFitEnabled && !bounds.isEmpty()) {
+      map.fitBounds(bounds, {
+        padding: computePadding(scene),
+        maxZoom: STREET_ZOOM,
+        linear: true,
+        duration,
+      });
+    }
+  }
+
+  map.on('movestart', ({ originalEvent }) => {
+    isAutoFitEnabled &&= originalEvent === undefined;
+  });
+  map.on('resize', () => applyAutoFit(0));
+  if (initialScene.initialCenter) {
+    map.jumpTo({ center: initialScene.initialCenter, zoom: STREET_ZOOM });
+  }
+
+  return {
+    setScene(newScene, features) {
+      const newBounds = computeBounds(newScene, features);
+      const duration = bounds.isEmpty() ? 0 : transitionDurationMs;
+      const isFitUnchanged =
+        isEqual(newBounds, bounds) && isEqual(newScene.insets, scene.insets);
+      scene = newScene;
+      bounds = newBounds;
+      if (!isFitUnchanged) {
+        applyAutoFit(duration);
+      }
+    },
+    fitRoutes() {
+      isAutoFitEnabled = true;
+      applyAutoFit(transitionDurationMs);
+    },
+    setCenter(center, zoom = Math.max(map.getZoom(), STREET_ZOOM)) {
+      isAutoFitEnabled = false;
+      const { top, bottom } = scene.insets;
+      map.easeTo({
+        center,
+        zoom,
+        offset: [0, (top - bottom) / 2],
+        duration: transitionDurationMs,
+      });
+    },
+  };
+}

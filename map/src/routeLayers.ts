@@ -1,0 +1,67 @@
+import type {
+  ExpressionSpecification,
+  LayerSpecification,
+  LineLayerSpecification,
+} from 'maplibre-gl';
+import type { Colors } from '../../src/theme/tokens';
+
+export const STOP_POINT_LAYER_ID = 'stop-point';
+
+function buildLegLayer(
+  id: string,
+  kind: 'roadLeg' | 'estimatedLeg',
+  paint: LineLayerSpecification['paint'],
+): LineLayerSpecification {
+  return {
+    id,
+    type: 'line',
+    source: 'routes',
+    filter: ['==', ['get', 'kind'], kind],
+    layout: {
+      'line-cap': 'round',
+      'line-join': 'round',
+      'line-sort-key': ['get', 'drawOrder'],
+    },
+    paint,
+  };
+}
+
+export function buildRouteLayers(colors: Colors): LayerSpecification[] {
+  // An opaque blend, because translucent legs would darken where they overlap.
+  const legColor: ExpressionSpecification = [
+    'interpolate',
+    ['linear'],
+    ['get', 'colorStrength'],
+    0,
+    colors.surface,
+    1,
+    ['to-color', ['get', 'color']],
+  ];
+  return [
+    buildLegLayer('leg-casing', 'roadLeg', {
+      'line-color': colors.surface,
+      'line-width': 7.5,
+    }),
+    buildLegLayer('road-leg', 'roadLeg', {
+      'line-color': legColor,
+      'line-width': 4.5,
+    }),
+    buildLegLayer('estimated-leg', 'estimatedLeg', {
+      'line-color': legColor,
+      'line-width': 3,
+      'line-dasharray': [1.5, 2.2],
+    }),
+    {
+      id: STOP_POINT_LAYER_ID,
+      type: 'circle',
+      source: 'routes',
+      filter: ['==', ['get', 'kind'], 'stop'],
+      paint: {
+        'circle-radius': 3.5,
+        'circle-color': ['get', 'color'],
+        'circle-stroke-width': 1.5,
+        'circle-stroke-color': colors.surface,
+      },
+    },
+  ];
+}

@@ -1,0 +1,73 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusReasonSheet } from '../components/common/StatusReasonSheet';
+import { showToast } from '../components/ui';
+import type { StatusReason, Stop, StopStatus } from '../domain/job/types';
+import { restoreStopStatus, setStopStatus } from '../domain/job/visitEdits';
+import { usePlatform } from '../services/ServicesContext';
+import { useEditJob } from './useEditJob';
+
+interface ReasonRequest {
+  stop: Stop;
+  status: 'skipped' | 'failed';
+}
+
+interface StopStatusControls {
+  /** Saves the status and offers Undo. Skipped and failed ask why first. */
+  changeStopStatus(stop: Stop, status: StopStatus): void;
+  /** The caller renders this element. */
+  reasonSheet: ReactElement | null;
+}
+
+export function useStopStatus(jobId: string): StopStatusControls {
+  const { t } = useTranslation();
+  const { haptics } = usePlatform();
+  const editJob = useEditJob(jobId);
+  const [request, setRequest] = useState<ReasonRequest | null>(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  async function saveStatus(
+    stop: Stop,
+    status: StopStatus,
+    reason: StatusReason | null,
+  ): Promise<void> {
+    const savedJob = await editJob(job =>
+      setStopStatus(job, stop.id, { status, reason, now: new Date() }),
+    );
+    if (!savedJob) {
+      return;
+    }
+    haptics.playFeedback(status === 'done' ? 'success' : 'selection');
+    showToast({
+      tone: status === 'done' ? 'success' : 'primary',
+      message: t(`route.statusChanged.${status}`, { stop: stop.place.label }),
+      action: {
+        label: t('common.undo'),
+        onPress: () => editJob(job => restoreStopStatus(job, stop)),
+      },
+    });
+  }
+
+  function changeStopStatus(stop: Stop, status: StopStatus): void {
+    if (status === 'skipped' || status === 'failed') {
+      setRequest({ stop, status });
+      setIsSheetOpen(true);
+    } else if (status !== stop.status) {
+      void saveStatus(stop, status, null);
+    }
+  }
+
+  const reasonSheet = request && (
+    <StatusReasonSheet
+      isOpen={isSheetOpen}
+      status={request.status}
+      stopLabel={request.stop.place.label}
+      onSelect={reason => {
+        setIsSheetOpen(false);
+        void saveStatus(request.stop, request.status, reason);
+      }}
+      onClose={() => setIsSheetOpen(false)}
+    />
+  );
+  return { changeStopStatus, reasonSheet };
+}
