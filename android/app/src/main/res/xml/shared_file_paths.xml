@@ -1,0 +1,3 @@
+<paths>
+    <files-path name="exports" path="data/tmp/" />
+</paths>
