@@ -8,6 +8,9 @@ import { sizes, spacing } from '../../theme/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+/** The bar does not scroll, so its text grows less than the content's. */
+const MAX_TITLE_SCALE = 1.4;
+
 interface AppBarProps {
   title: string;
   subtitle?: string;
@@ -55,6 +58,7 @@ export function AppBar({
           variant={onBack ? 'title' : 'headline'}
           align={align}
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
         >
           {title}
         </Text>
@@ -64,6 +68,7 @@ export function AppBar({
             color="onSurfaceVariant"
             align={align}
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
           >
             {subtitle}
           </Text>

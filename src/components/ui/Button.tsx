@@ -7,6 +7,12 @@ import { Icon, type IconDefinition } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
+const BUTTON_TONES = {
+  ...tones,
+  // Grey text would make the button look disabled.
+  neutral: { foreground: 'onSurface', background: 'outlineVariant' },
+} as const;
+
 interface ButtonProps extends Omit<TouchableProps, 'children' | 'onPress'> {
   label: string;
   onPress: () => void;
@@ -30,7 +36,7 @@ export function Button({
   ...touchableProps
 }: ButtonProps): ReactElement {
   const colors = useColors();
-  const { foreground, background } = tones[tone];
+  const { foreground, background } = BUTTON_TONES[tone];
   const contentColor = variant === 'filled' ? 'onPrimary' : foreground;
   const backgroundColor = {
     filled: colors[foreground],

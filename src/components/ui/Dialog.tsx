@@ -9,7 +9,7 @@ import { Text } from './Text';
 interface DialogProps {
   isOpen: boolean;
   title: string;
-  message: string;
+  message?: string;
   /** Called for the backdrop and for Android's back button. */
   onClose: () => void;
   /** The dialog's buttons. */
@@ -42,7 +42,7 @@ export function Dialog({
           <Text role="heading" variant="headline">
             {title}
           </Text>
-          <Text color="onSurfaceVariant">{message}</Text>
+          {message ? <Text color="onSurfaceVariant">{message}</Text> : null}
           <View style={styles.actions}>{children}</View>
         </ScrollView>
       </Modal>
