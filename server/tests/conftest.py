@@ -2,13 +2,17 @@ import os
 from uuid import uuid4
 
 import pytest
+from aiosmtpd.controller import Controller
 from fastapi.testclient import TestClient
 from sqlalchemy import make_url, text
+from typer.testing import CliRunner
 
+from siteround import cli
 from siteround.database import Base, create_database_engine, run_migrations
 from siteround.main import create_app
 from siteround.settings import Settings
 from tests.factories import Factory
+from tests.mailbox import Mailbox
 
 
 @pytest.fixture(scope="session")
@@ -80,3 +84,21 @@ def admin_client(factory, admin):
 @pytest.fixture
 def console_client(factory):
     return factory.create_console_client()
+
+
+@pytest.fixture
+def run_cli(app):
+    return lambda command_line: CliRunner().invoke(cli.app, command_line, catch_exceptions=False)
+
+
+@pytest.fixture
+def mailbox(app, free_tcp_port, monkeypatch):
+    """A local SMTP server that the mail tasks deliver to."""
+    monkeypatch.setenv("SMTP_HOST", "127.0.0.1")
+    monkeypatch.setenv("SMTP_PORT", str(free_tcp_port))
+    monkeypatch.setenv("SMTP_STARTTLS", "false")
+    mailbox = Mailbox(app.state.celery)
+    controller = Controller(mailbox, hostname="127.0.0.1", port=free_tcp_port)
+    controller.start()
+    yield mailbox
+    controller.stop()

@@ -5,6 +5,7 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.responses import RedirectResponse
 
 from siteround.database import create_database_engine, create_session_factory
@@ -46,6 +47,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.engine = create_database_engine(settings.database_url)
     app.state.session_factory = create_session_factory(app.state.engine)
     app.state.celery = create_celery(settings)
+    # On a large travel-time matrix, higher levels cost more time than they save.
+    app.add_middleware(GZipMiddleware, compresslevel=1)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(SecurityHeadersMiddleware, uses_tls=settings.uses_tls)
     if settings.console_directory is not None:

@@ -15,4 +15,4 @@ def send_password_reset(email: str, language: Language) -> None:
     with open_transaction(settings) as session:
         mail = create_password_reset_mail(session, email, language, settings)
     if mail is not None:
-        send_mail.apply_async(kwargs=mail.model_dump(), kwargsrepr=REDACTED_ARGUMENTS)
+        send_mail.s(**mail.model_dump()).set(kwargsrepr=REDACTED_ARGUMENTS).delay()
