@@ -1,3 +1,43 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
-router = APIRouter(tags=["geo"])
+from siteround.auth.dependencies import AUTH_ERRORS, ContractedDevice
+from siteround.dependencies import DatabaseSession
+from siteround.geo import admin_router, schemas
+from siteround.geo.dependencies import Osrm, manage_osrm_client
+from siteround.geo.geocoding import service as geocoding
+from siteround.geo.routing import service as routing
+
+# These read-only routes use POST, which keeps addresses and coordinates out of access logs.
+router = APIRouter(tags=["geo"], responses=AUTH_ERRORS, lifespan=manage_osrm_client)
+router.include_router(admin_router.router)
+
+
+@router.post("/geocode")
+def geocode_queries(
+    body: schemas.GeocodeRequest, _device: ContractedDevice, session: DatabaseSession
+) -> schemas.GeocodeResponse:
+    """Returns one result for each query, in order. Partial text returns candidates."""
+    return geocoding.geocode_texts(session, body.queries, body.near)
+
+
+@router.post("/nearby")
+def find_nearby_addresses(
+    body: schemas.NearbyRequest, _device: ContractedDevice, session: DatabaseSession
+) -> schemas.NearbyResponse:
+    """Returns the covered region and the addresses nearest to a point in it."""
+    return geocoding.find_nearby_addresses(session, body.near)
+
+
+@router.post("/matrix", response_model=schemas.MatrixResponse)
+def compute_matrix(
+    body: schemas.PointsRequest, device: ContractedDevice, session: DatabaseSession, osrm: Osrm
+) -> Response:
+    return routing.build_matrix_response(session, osrm, device.member.company, body.points)
+
+
+@router.post("/route")
+def compute_route(
+    body: schemas.PointsRequest, device: ContractedDevice, session: DatabaseSession, osrm: Osrm
+) -> schemas.RouteResponse:
+    """Returns the legs between consecutive points."""
+    return routing.build_route_response(session, osrm, device.member.company, body.points)

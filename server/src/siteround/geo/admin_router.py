@@ -1,0 +1,38 @@
+from fastapi import APIRouter, Response
+
+from siteround.auth.dependencies import AUTH_ERRORS, ContractedAdmin
+from siteround.dependencies import DatabaseSession
+from siteround.geo import schemas
+from siteround.geo.dependencies import Osrm
+from siteround.geo.geocoding import service as geocoding
+from siteround.geo.routing import service as routing
+
+router = APIRouter(prefix="/admin", responses=AUTH_ERRORS)
+
+
+@router.post("/geocode")
+def geocode_admin_queries(
+    body: schemas.GeocodeRequest, _admin: ContractedAdmin, session: DatabaseSession
+) -> schemas.GeocodeResponse:
+    return geocoding.geocode_texts(session, body.queries, body.near)
+
+
+@router.post("/nearby")
+def find_admin_nearby_addresses(
+    body: schemas.NearbyRequest, _admin: ContractedAdmin, session: DatabaseSession
+) -> schemas.NearbyResponse:
+    return geocoding.find_nearby_addresses(session, body.near)
+
+
+@router.post("/matrix", response_model=schemas.MatrixResponse)
+def compute_admin_matrix(
+    body: schemas.PointsRequest, admin: ContractedAdmin, session: DatabaseSession, osrm: Osrm
+) -> Response:
+    return routing.build_matrix_response(session, osrm, admin.company, body.points)
+
+
+@router.post("/route")
+def compute_admin_route(
+    body: schemas.PointsRequest, admin: ContractedAdmin, session: DatabaseSession, osrm: Osrm
+) -> schemas.RouteResponse:
+    return routing.build_route_response(session, osrm, admin.company, body.points)
