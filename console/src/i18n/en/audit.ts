@@ -1,0 +1,41 @@
+export const audit = {
+  title: 'Audit log',
+  description: 'Who changed what in your company, newest first.',
+  change: 'Change',
+  actor: 'By',
+  time: 'Time',
+  operator: 'Siteround provider',
+  loadMore: 'Show older changes',
+  empty: {
+    title: 'No changes yet',
+    message:
+      'Changes to members, link codes, devices and company settings are recorded here.',
+  },
+  actions: {
+    company_created: 'Created {{subject}}',
+    company_updated: 'Changed company settings',
+    member_added: 'Added {{subject}}',
+    member_updated: 'Edited {{subject}}',
+    member_removed: 'Removed {{subject}}',
+    invitation_sent: 'Invited {{subject}} to the console',
+    password_set: 'Set a new password',
+    link_code_created: 'Created a link code for {{subject}}',
+    link_code_revoked: 'Revoked a link code for {{subject}}',
+    device_linked: 'Linked {{subject}}',
+    device_unlinked: 'Unlinked {{subject}}',
+    device_revoked: 'Revoked {{subject}}',
+  },
+  fields: {
+    name: 'Name',
+    email: 'Email',
+    role: 'Role',
+    seatsAllowed: 'Seats',
+    contractEndDate: 'Contract end date',
+    isSuspended: 'Suspension',
+  },
+  values: {
+    on: 'On',
+    off: 'Off',
+    none: 'None',
+  },
+};
