@@ -42,3 +42,19 @@ body {
   min-width: 0;
   outline: none;
 }
+
+/* The delay hides the notice during a normal launch. */
+.instance-lock-notice::before {
+  content: 'Siteround is open in another tab. Close that tab to continue here.';
+  display: block;
+  padding: 40vh 32px 0;
+  font: 16px/24px Pretendard-Regular;
+  text-align: center;
+  animation: delay-notice 1s step-end;
+}
+
+@keyframes delay-notice {
+  from {
+    opacity: 0;
+  }
+}

@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import pWaitFor from 'p-wait-for';
 import { ROOT_DIRECTORY } from './paths';
@@ -7,107 +8,147 @@ const START_TIMEOUT_MS = 180_000;
 const STOP_TIMEOUT_MS = 5_000;
 const RETAINED_LINE_COUNT = 30;
 
-export interface ProcessOptions {
+export interface Command {
   name: string;
   command: string;
   args: string[];
   environment?: Record<string, string>;
-  /** Polled until it returns true. */
-  isReady?: () => Promise<boolean>;
   onOutput?: (name: string, line: string) => void;
 }
 
+export interface ServerCommand extends Command {
+  /** Runs before each start. */
+  prepareFiles?: () => Promise<unknown>;
+  /** Polled until it returns true. */
+  isReady: (recentLines: string[]) => boolean | Promise<boolean>;
+  /** Called when the process exits after it was ready, without being stopped. */
+  onCrash?: (name: string) => void;
+}
+
 export interface ProcessHandle {
-  pid: number;
-  /** Resolves with the exit status and the last lines of output. */
-  exited: Promise<string>;
+  getPid(): number | undefined;
+  /** Resolves when the process is ready. It can follow `stop` or `kill`. */
+  start(): Promise<void>;
   /** Sends SIGTERM to the process group, then SIGKILL after STOP_TIMEOUT_MS. */
   stop(): Promise<void>;
   /** Sends SIGKILL to the process group. */
   kill(): Promise<void>;
 }
 
-/** Starts a process in its own group, which is killed when this process exits. */
-export async function startProcess({
+interface ProcessGroup {
+  pid: number;
+  recentLines: string[];
+  hasExited: boolean;
+  exitCode: Promise<number | null>;
+}
+
+const runningGroups = new Set<ProcessGroup>();
+
+function signalGroup(group: ProcessGroup, signal: NodeJS.Signals): void {
+  try {
+    process.kill(-group.pid, signal);
+  } catch (error) {
+    // ESRCH: the group has ended, and its `close` event is still pending.
+    if ((error as NodeJS.ErrnoException).code !== 'ESRCH') {
+      throw error;
+    }
+  }
+}
+
+process.on('exit', () =>
+  runningGroups.forEach(group => signalGroup(group, 'SIGKILL')),
+);
+
+/** OSRM and Celery have child processes, so each command gets its own group. */
+async function spawnGroup({
   name,
   command,
   args,
   environment,
-  isReady = async () => true,
   onOutput,
-}: ProcessOptions): Promise<ProcessHandle> {
+}: Command): Promise<ProcessGroup> {
   const child = spawn(command, args, {
     cwd: ROOT_DIRECTORY,
     env: { ...process.env, ...environment },
-    stdio: ['ignore', 'pipe', 'pipe'],
+    // Vite exits when its standard input ends, so the pipe stays open.
+    stdio: 'pipe',
     detached: true,
   });
-  const pid = await new Promise<number>((resolve, reject) => {
-    child
-      .once('spawn', () => resolve(child.pid as number))
-      .once('error', reject);
-  });
+  await once(child, 'spawn');
 
-  let recentLines: string[] = [];
+  const group: ProcessGroup = {
+    pid: child.pid as number,
+    recentLines: [],
+    hasExited: false,
+    exitCode: once(child, 'close').then(([exitCode]) => {
+      group.hasExited = true;
+      runningGroups.delete(group);
+      return exitCode;
+    }),
+  };
+  runningGroups.add(group);
+  child.once('exit', () => signalGroup(group, 'SIGKILL'));
+
   for (const input of [child.stdout, child.stderr]) {
     createInterface({ input }).on('line', line => {
-      recentLines = [...recentLines, line].slice(-RETAINED_LINE_COUNT);
+      group.recentLines = [...group.recentLines, line].slice(
+        -RETAINED_LINE_COUNT,
+      );
       onOutput?.(name, line);
     });
   }
+  return group;
+}
 
-  let hasExited = false;
-  function signalGroup(signal: NodeJS.Signals): void {
-    try {
-      if (!hasExited) {
-        process.kill(-pid, signal);
-      }
-    } catch (error) {
-      // ESRCH: the group has ended, and its `close` event is still pending.
-      if ((error as NodeJS.ErrnoException).code !== 'ESRCH') {
-        throw error;
-      }
-    }
+function createExitError(name: string, group: ProcessGroup): Error {
+  return new Error(`${name}: ${group.recentLines.join('\n')}`);
+}
+
+/** Runs a command to completion and returns the last lines of its output. */
+export async function runCommand(command: Command): Promise<string[]> {
+  const group = await spawnGroup(command);
+  if ((await group.exitCode) !== 0) {
+    throw createExitError(command.name, group);
   }
-  const killGroup = (): void => signalGroup('SIGKILL');
-  process.once('exit', killGroup);
+  return group.recentLines;
+}
 
-  const exited = new Promise<string>(resolve => {
-    child.once('close', (code, signal) => {
-      hasExited = true;
-      process.off('exit', killGroup);
-      resolve(
-        [
-          `${name} exited with ${signal ?? `code ${code}`}`,
-          ...recentLines,
-        ].join('\n'),
-      );
+export function createProcessHandle(command: ServerCommand): ProcessHandle {
+  const { name, prepareFiles, isReady, onCrash } = command;
+  let currentGroup: ProcessGroup | undefined;
+
+  async function start(): Promise<void> {
+    await prepareFiles?.();
+    const group = await spawnGroup(command);
+    currentGroup = group;
+    await pWaitFor(() => group.hasExited || isReady(group.recentLines), {
+      interval: 100,
+      timeout: {
+        milliseconds: START_TIMEOUT_MS,
+        message: `${name} was not ready after ${START_TIMEOUT_MS} ms`,
+      },
     });
-  });
+    if (group.hasExited) {
+      throw createExitError(name, group);
+    }
+    void group.exitCode.then(() => currentGroup === group && onCrash?.(name));
+  }
 
-  await pWaitFor(async () => hasExited || (await isReady()), {
-    interval: 100,
-    timeout: {
-      milliseconds: START_TIMEOUT_MS,
-      message: `${name} was not ready after ${START_TIMEOUT_MS} ms`,
-    },
-  });
-  if (hasExited) {
-    throw new Error(await exited);
+  async function terminateGroup(signal: NodeJS.Signals): Promise<void> {
+    const group = currentGroup;
+    currentGroup = undefined;
+    if (group && !group.hasExited) {
+      signalGroup(group, signal);
+      const timer = setTimeout(signalGroup, STOP_TIMEOUT_MS, group, 'SIGKILL');
+      await group.exitCode;
+      clearTimeout(timer);
+    }
   }
 
   return {
-    pid,
-    exited,
-    async stop() {
-      signalGroup('SIGTERM');
-      const timer = setTimeout(killGroup, STOP_TIMEOUT_MS);
-      await exited;
-      clearTimeout(timer);
-    },
-    async kill() {
-      killGroup();
-      await exited;
-    },
+    getPid: () => currentGroup?.pid,
+    start,
+    stop: () => terminateGroup('SIGTERM'),
+    kill: () => terminateGroup('SIGKILL'),
   };
 }

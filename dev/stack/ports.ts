@@ -7,10 +7,6 @@ export function getLoopbackUrl(port: number): string {
   return `http://${HOST}:${port}`;
 }
 
-export function findFreePort(): Promise<number> {
-  return getPort({ host: HOST });
-}
-
 export function isPortOpen(port: number): Promise<boolean> {
   return new Promise(resolve => {
     const socket = connect(port, HOST, () => {
@@ -19,4 +15,15 @@ export function isPortOpen(port: number): Promise<boolean> {
     });
     socket.on('error', () => resolve(false)).resume();
   });
+}
+
+/** Returns `requiredPort` if it is given and free, or else any free port. */
+export async function findFreePort(requiredPort?: number): Promise<number> {
+  const port = await getPort({ host: HOST, port: requiredPort });
+  if (requiredPort !== undefined && port !== requiredPort) {
+    throw new Error(
+      `Port ${requiredPort} is in use: stop the process that listens on it.`,
+    );
+  }
+  return port;
 }

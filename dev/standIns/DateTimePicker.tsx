@@ -29,6 +29,11 @@ export function DateTimePicker({
         aria-label={title}
         value={text}
         onChange={event => setText(event.target.value)}
+        onKeyDown={event => {
+          if (event.key === 'Enter' && isValid(selectedValue)) {
+            onConfirm(selectedValue);
+          }
+        }}
         style={{
           colorScheme,
           padding: spacing.lg,

@@ -3,7 +3,9 @@ import {
   useEffect,
   useImperativeHandle,
   useRef,
+  useState,
 } from 'react';
+import { parseMapEvent } from '../../src/domain/map/protocol';
 import type { MapWebViewProps } from '../../src/platform/mapWebView';
 
 /** Shows the same built page that the phone bundles, in an iframe. */
@@ -13,6 +15,7 @@ export function MapWebView({
   onMessage,
 }: MapWebViewProps): ReactElement {
   const frameRef = useRef<HTMLIFrameElement>(null);
+  const [hasRendered, setHasRendered] = useState(false);
 
   useImperativeHandle(ref, () => ({
     postMessage: message =>
@@ -21,9 +24,13 @@ export function MapWebView({
 
   useEffect(() => {
     function handleMessage(event: MessageEvent<string>): void {
-      if (event.source === frameRef.current?.contentWindow) {
-        onMessage(event.data);
+      if (event.source !== frameRef.current?.contentWindow) {
+        return;
       }
+      if (parseMapEvent(event.data)?.type === 'rendered') {
+        setHasRendered(true);
+      }
+      onMessage(event.data);
     }
     window.addEventListener('message', handleMessage);
     return () => window.removeEventListener('message', handleMessage);
@@ -33,6 +40,7 @@ export function MapWebView({
     <iframe
       ref={frameRef}
       name="map"
+      aria-busy={!hasRendered}
       title={accessibilityLabel}
       src="/map-page/index.html"
       style={{ flex: 1, width: '100%', minHeight: 0, border: 0 }}

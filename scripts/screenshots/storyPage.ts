@@ -96,11 +96,11 @@ function waitUntilSettled(page: Page): Promise<void> {
 }
 
 async function waitForMaps(page: Page): Promise<void> {
-  for (const frame of await page.locator('iframe[name=map]:visible').all()) {
-    await frame
-      .contentFrame()
-      .locator('[aria-busy=false]')
-      .waitFor({ state: 'attached' });
+  const maps = page.locator('iframe[name=map]:visible');
+  if ((await maps.count()) > 0) {
+    const busyMaps = maps.and(page.locator('[aria-busy=true]'));
+    await busyMaps.first().waitFor({ state: 'detached' });
+    await waitUntilSettled(page);
   }
 }
 

@@ -1,4 +1,4 @@
-import { startProcess } from '../../dev/stack/childProcess';
+import { createProcessHandle } from '../../dev/stack/childProcess';
 import {
   findFreePort,
   getLoopbackUrl,
@@ -17,7 +17,7 @@ interface StoryIndex {
 
 export async function startStorybook(): Promise<StorybookServer> {
   const port = await findFreePort();
-  const { stop } = await startProcess({
+  const { start, stop } = createProcessHandle({
     name: 'storybook',
     command: 'node_modules/.bin/storybook',
     args: [
@@ -30,6 +30,7 @@ export async function startStorybook(): Promise<StorybookServer> {
     ],
     isReady: () => isPortOpen(port),
   });
+  await start();
   return { url: getLoopbackUrl(port), stop };
 }
 

@@ -1,0 +1,36 @@
+import { Group, Text, Title } from '@mantine/core';
+import type { ReactElement } from 'react';
+import { ActivitySection } from './ActivitySection';
+import { CompanySection } from './CompanySection';
+import { LoginsSection } from './LoginsSection';
+import { PermissionsSection } from './PermissionsSection';
+import { NavigationAppsSection, PhoneSection } from './PhoneSections';
+import { ResetDemoButton } from './ResetDemoButton';
+import { SamplesSection } from './SamplesSection';
+
+export function Panel(): ReactElement {
+  return (
+    <main className="panel">
+      <Group justify="space-between" wrap="nowrap" mb="md">
+        <div>
+          <Title order={1} size="h3">
+            Dev panel
+          </Title>
+          <Text size="sm" c="dimmed">
+            Controls the preview phone and the demo company
+          </Text>
+        </div>
+        <ResetDemoButton />
+      </Group>
+      <div className="panel-sections">
+        <LoginsSection />
+        <CompanySection />
+        <SamplesSection />
+        <PhoneSection />
+        <ActivitySection />
+        <PermissionsSection />
+        <NavigationAppsSection />
+      </div>
+    </main>
+  );
+}

@@ -1,0 +1,138 @@
+import type { IconDefinition } from '@fortawesome/fontawesome-svg-core';
+import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import { faCopy } from '@fortawesome/free-solid-svg-icons/faCopy';
+import { FontAwesomeIcon } from '@fortawesome/react-fontawesome';
+import {
+  Button,
+  CopyButton,
+  Group,
+  Paper,
+  SegmentedControl,
+  Stack,
+  Switch,
+  Text,
+  ThemeIcon,
+  Title,
+} from '@mantine/core';
+import type { ReactElement, ReactNode } from 'react';
+
+interface SectionProps {
+  icon: IconDefinition;
+  title: string;
+  children: ReactNode;
+}
+
+export function Section({ icon, title, children }: SectionProps): ReactElement {
+  return (
+    <Paper
+      component="section"
+      aria-label={title}
+      withBorder
+      radius="lg"
+      p="md"
+      mb="md"
+    >
+      <Group gap="sm" mb="sm">
+        <ThemeIcon variant="light">
+          <FontAwesomeIcon icon={icon} size="sm" />
+        </ThemeIcon>
+        <Title order={2} size="h5">
+          {title}
+        </Title>
+      </Group>
+      <Stack gap={8}>{children}</Stack>
+    </Paper>
+  );
+}
+
+interface RowProps {
+  label: string;
+  hint?: string;
+  children: ReactNode;
+}
+
+export function Row({ label, hint, children }: RowProps): ReactElement {
+  return (
+    <Group justify="space-between" gap={4} mih={28}>
+      <div>
+        <Text size="sm">{label}</Text>
+        {hint && (
+          <Text size="xs" c="dimmed">
+            {hint}
+          </Text>
+        )}
+      </div>
+      <Group gap={6}>{children}</Group>
+    </Group>
+  );
+}
+
+interface ControlProps<Value> {
+  label: string;
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SwitchRow({
+  label,
+  value,
+  onChange,
+}: ControlProps<boolean>): ReactElement {
+  return (
+    <Row label={label}>
+      <Switch
+        aria-label={label}
+        checked={value}
+        withThumbIndicator={false}
+        onChange={event => onChange(event.currentTarget.checked)}
+      />
+    </Row>
+  );
+}
+
+export function ChoiceRow<Value extends string>({
+  label,
+  value,
+  labelsByValue,
+  onChange,
+}: ControlProps<Value> & {
+  labelsByValue: Record<Value, string>;
+}): ReactElement {
+  const options = Object.entries<string>(labelsByValue).map(
+    ([optionValue, optionLabel]) => ({
+      value: optionValue,
+      label: optionLabel,
+    }),
+  );
+  return (
+    <Row label={label}>
+      <SegmentedControl
+        aria-label={label}
+        size="xs"
+        data={options}
+        value={value}
+        onChange={selectedValue => onChange(selectedValue as Value)}
+      />
+    </Row>
+  );
+}
+
+export function CopyableText({ text }: { text: string }): ReactElement {
+  return (
+    <CopyButton value={text}>
+      {({ copied, copy }) => (
+        <Button
+          aria-label={`Copy ${text}`}
+          variant="default"
+          size="xs"
+          rightSection={
+            <FontAwesomeIcon icon={copied ? faCheck : faCopy} opacity={0.5} />
+          }
+          onClick={copy}
+        >
+          {text}
+        </Button>
+      )}
+    </CopyButton>
+  );
+}
