@@ -5,7 +5,8 @@ import type { ApiClient, Schemas } from './client';
 export type GeocodeResult = Schemas['GeocodeResult'];
 export type NearbyAddresses = Schemas['NearbyResponse'];
 
-const MAX_QUERIES_PER_REQUEST = 500;
+// Below the limit of 500, so that a batch of misspelled rows stays within the timeout.
+const MAX_QUERIES_PER_REQUEST = 200;
 
 /** Drops the label and address of a `Place`, which the server does not need. */
 function getCoordinates({ lat, lng }: Coordinates): Coordinates {
