@@ -16,6 +16,7 @@ class JobEvent(ApiModel):
     """A job changed, or the server received one of its media files."""
 
     type: Literal["job"] = "job"
+    member_id: UUID
     job_id: UUID
     revision: int
 
@@ -35,8 +36,6 @@ class Notification(ApiModel):
     event: ChangeEvent
     # None addresses every company.
     company_id: UUID | None = None
-    # None addresses every member of the company.
-    member_id: UUID | None = None
     # The installation that made the change, which does not receive the event.
     installation_id: UUID | None = None
 
@@ -44,5 +43,5 @@ class Notification(ApiModel):
 class SubscriptionRequest(ApiModel):
     """The first message of a device's socket. A URL would put the token in access logs."""
 
-    access_token: str
+    access_token: str = Field(repr=False)
     installation_id: UUID

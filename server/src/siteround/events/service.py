@@ -6,6 +6,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from siteround.events.schemas import CompanyEvent, JobEvent, Notification, ResyncEvent
+from siteround.jobs.models import Job
 
 CHANNEL = "siteround_changes"
 
@@ -19,23 +20,13 @@ def publish_company_change(session: Session, company_id: UUID) -> None:
     publish_notification(session, Notification(event=CompanyEvent(), company_id=company_id))
 
 
-def publish_job_change(
-    session: Session,
-    *,
-    company_id: UUID,
-    member_id: UUID,
-    job_id: UUID,
-    revision: int,
-    installation_id: UUID | None = None,
-) -> None:
-    """Notify the console and the phones of `member_id`, except `installation_id`."""
-    notification = Notification(
-        event=JobEvent(job_id=job_id, revision=revision),
-        company_id=company_id,
-        member_id=member_id,
-        installation_id=installation_id,
+def publish_job_change(session: Session, job: Job, installation_id: UUID | None = None) -> None:
+    """Notify the console and the phones of the job's owner, except `installation_id`."""
+    event = JobEvent(member_id=job.member_id, job_id=job.id, revision=job.revision)
+    publish_notification(
+        session,
+        Notification(event=event, company_id=job.company_id, installation_id=installation_id),
     )
-    publish_notification(session, notification)
 
 
 def publish_resync(session: Session) -> None:
