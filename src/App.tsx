@@ -3,6 +3,7 @@ import { useErrorBoundary } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppProviders } from './components/common/AppProviders';
 import { CrashBoundary } from './components/common/CrashBoundary';
+import { useAppStateListener } from './hooks/useAppStateListener';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Platform } from './platform/types';
 import { createServices, type Services } from './services/createServices';
@@ -19,6 +20,12 @@ function AppContent({ platform, apiUrl }: AppProps): ReactElement | null {
   useEffect(() => {
     createServices(platform, apiUrl).then(setServices, showBoundary);
   }, [platform, apiUrl, showBoundary]);
+
+  useEffect(() => {
+    services?.sync.start();
+    return () => services?.sync.stop();
+  }, [services]);
+  useAppStateListener('active', () => services?.sync.handleForeground());
 
   return (
     services && (

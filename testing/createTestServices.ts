@@ -1,17 +1,19 @@
 import { AxiosError } from 'axios';
-import type { Company, Session } from '../src/domain/company/types';
-import type { Job } from '../src/domain/job/types';
+import type { Company, Member, Session } from '../src/domain/company/types';
 import type { Platform } from '../src/platform/types';
 import { createServices, type Services } from '../src/services/createServices';
+import type { AppState } from '../src/store/appStore';
 import { buildCompany, buildSession } from './builders';
+import { type StoredJobs, storeJobs } from './storeJobs';
 
 /** Maps "POST /geocode" to a function from request body to response body. */
 export type ApiHandlers = Record<string, (body: never) => unknown>;
 
-export interface TestServicesOptions {
+export interface TestServicesOptions extends StoredJobs {
   session?: Session | null;
   company?: Company | null;
-  jobs?: Job[];
+  colleagues?: Member[];
+  appState?: Partial<AppState>;
   /** A request without a handler fails as a network error. */
   apiHandlers?: ApiHandlers;
 }
@@ -24,7 +26,7 @@ export async function createTestServices(
   const {
     session = buildSession(),
     company = buildCompany(),
-    jobs = [],
+    colleagues = [],
     apiHandlers = {},
   } = options;
   const services = await createServices(platform, 'http://api.invalid');
@@ -43,10 +45,15 @@ export async function createTestServices(
   // Garbage-collection timers would keep the Jest process running.
   services.queryClient.setQueryDefaults([], { gcTime: Infinity });
 
-  services.store.setState({ session: buildSession(), company: buildCompany() });
-  for (const job of jobs) {
-    await services.jobs.addJob(job);
-  }
-  services.store.setState({ session, company });
+  await storeJobs(platform, options);
+  const { memberId, role } = session ?? buildSession();
+  const member = company && { id: memberId, name: 'Mika Virtanen', role };
+  services.store.setState({
+    session,
+    company,
+    member,
+    colleagues,
+    ...options.appState,
+  });
   return services;
 }

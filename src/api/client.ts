@@ -5,6 +5,7 @@ export type ApiClient = AxiosInstance;
 export type Schemas = components['schemas'];
 
 const REQUEST_TIMEOUT_MS = 15_000;
+const MIN_BYTES_PER_MS = 8;
 
 /** The code of every failure in which the API itself did not answer. */
 export const UNREACHABLE = 'unreachable';
@@ -21,7 +22,12 @@ export class ApiError extends Error {
   }
 }
 
-interface ApiClientOptions {
+/** Returns a timeout in which a 64 kbit/s link can carry `byteCount`. */
+export function getTransferTimeoutMs(byteCount: number): number {
+  return REQUEST_TIMEOUT_MS + Math.ceil(byteCount / MIN_BYTES_PER_MS);
+}
+
+export interface ApiClientOptions {
   baseUrl: string;
   getAccessToken: () => string | null;
   onUnauthorized: () => void;
@@ -45,7 +51,7 @@ export function createApiClient({
   }
 
   client.interceptors.request.use(request => {
-    request.headers.Authorization = getAuthorization();
+    request.headers.Authorization ??= getAuthorization();
     return request;
   });
 

@@ -1,7 +1,9 @@
 import type { Place } from '../domain/geo/types';
+import { countDoneStops, isStopWithdrawn } from '../domain/job/stopQueries';
 import type { Job, Media, Stop, StopEntry } from '../domain/job/types';
-import { diffStops, type ListDiff } from '../domain/sync/diffJob';
+import type { ListDiff, StopsDiff } from '../domain/sync/diffJob';
 import type { Database, SqlStatement } from '../platform/database';
+import { getPlaceSearchText, normalizeSearchText } from './searchText';
 import { buildDelete, buildInsert, buildUpdates, type Row } from './statements';
 
 type JobRow = Omit<
@@ -13,9 +15,18 @@ type JobRow = Omit<
   endLegJson: string;
   manualOrder: number;
   shared: number;
+  // Lists and search read the following columns, which derive from the job.
+  isArchived: number;
+  stopCount: number;
+  doneCount: number;
+  searchText: string;
 };
 
-type StopRow = Omit<Stop & Place, 'place' | 'entries' | 'media'>;
+type StoredJobRow = JobRow & { needsFetch: number };
+
+type StopRow = Omit<Stop & Place, 'place' | 'entries' | 'media'> & {
+  searchText: string;
+};
 
 function encodeJobRow(job: Job): JobRow {
   const { start, end, endLeg, stops, ...columns } = job;
@@ -26,11 +37,23 @@ function encodeJobRow(job: Job): JobRow {
     endLegJson: JSON.stringify(endLeg),
     manualOrder: Number(job.manualOrder),
     shared: Number(job.shared),
+    isArchived: Number(job.state === 'archived'),
+    stopCount: stops.filter(stop => !isStopWithdrawn(stop)).length,
+    doneCount: countDoneStops(job),
+    searchText: normalizeSearchText(job.name),
   };
 }
 
-function decodeJobRow(row: JobRow, stops: Stop[]): Job {
-  const { startJson, endJson, endLegJson, ...columns } = row;
+function decodeJobRow(row: StoredJobRow, stops: Stop[]): Job {
+  const {
+    needsFetch,
+    isArchived,
+    stopCount,
+    doneCount,
+    searchText,
+    ...jobColumns
+  } = row;
+  const { startJson, endJson, endLegJson, ...columns } = jobColumns;
   return {
     ...columns,
     start: JSON.parse(startJson),
@@ -44,11 +67,12 @@ function decodeJobRow(row: JobRow, stops: Stop[]): Job {
 
 function encodeStopRow({ place, entries, media, ...columns }: Stop): StopRow {
   const { label, address, lat, lng } = place;
-  return { ...columns, label, address, lat, lng };
+  const searchText = getPlaceSearchText(place);
+  return { ...columns, label, address, lat, lng, searchText };
 }
 
 function decodeStopRow(row: StopRow): Stop {
-  const { label, address, lat, lng, ...columns } = row;
+  const { label, address, lat, lng, searchText, ...columns } = row;
   const place = { label, address, lat, lng };
   return { ...columns, place, entries: [], media: [] };
 }
@@ -65,7 +89,9 @@ export async function selectJob(
       [jobId],
     );
   const [[jobRow], stopRows, entries, media] = await Promise.all([
-    database.queryRows<JobRow>('SELECT * FROM jobs WHERE id = ?', [jobId]),
+    database.queryRows<StoredJobRow>('SELECT * FROM jobs WHERE id = ?', [
+      jobId,
+    ]),
     database.queryRows<StopRow>(
       'SELECT * FROM stops WHERE jobId = ? ORDER BY seq',
       [jobId],
@@ -97,8 +123,11 @@ function buildTableWrites<Item extends { id: string }>(
 }
 
 /** Returns the statements that change the stored `before` into `after`. */
-export function buildJobWrites(before: Job | null, after: Job): SqlStatement[] {
-  const { stops, entries, media } = diffStops(before, after);
+export function buildJobWrites(
+  before: Job | null,
+  after: Job,
+  { stops, entries, media }: StopsDiff,
+): SqlStatement[] {
   return [
     ...(before
       ? buildUpdates('jobs', encodeJobRow(before), encodeJobRow(after))
@@ -109,4 +138,15 @@ export function buildJobWrites(before: Job | null, after: Job): SqlStatement[] {
     // Last, so that the cascade spares children that moved to another stop.
     ...stops.removed.map(stop => buildDelete('stops', stop.id)),
   ];
+}
+
+/** Records whether the server has a change that the revision does not reveal. */
+export function buildNeedsFetchUpdate(
+  jobId: string,
+  needsFetch: boolean,
+): SqlStatement {
+  return {
+    sql: 'UPDATE jobs SET needsFetch = ? WHERE id = ?',
+    params: [Number(needsFetch), jobId],
+  };
 }

@@ -31,9 +31,15 @@ const MIGRATIONS: string[][] = [
       totalDurationS INTEGER,
       updatedAt TEXT NOT NULL,
       revision INTEGER NOT NULL,
-      syncState TEXT NOT NULL
+      syncState TEXT NOT NULL,
+      needsFetch INTEGER NOT NULL DEFAULT 0,
+      isArchived INTEGER NOT NULL,
+      stopCount INTEGER NOT NULL,
+      doneCount INTEGER NOT NULL,
+      searchText TEXT NOT NULL
     )`,
-    'CREATE INDEX jobsByDate ON jobs (date, departureTime, id)',
+    'CREATE INDEX jobsByDate ON jobs (isArchived, date, departureTime, id)',
+    'CREATE INDEX jobsByNeedsFetch ON jobs (needsFetch)',
     `CREATE TABLE stops (
       id TEXT PRIMARY KEY NOT NULL,
       jobId TEXT NOT NULL REFERENCES jobs (id) ON DELETE CASCADE,
@@ -51,9 +57,11 @@ const MIGRATIONS: string[][] = [
       withdrawnAt TEXT,
       travelDurationS INTEGER,
       travelDistanceM INTEGER,
-      legPolyline TEXT
+      legPolyline TEXT,
+      searchText TEXT NOT NULL
     )`,
-    'CREATE INDEX stopsByJob ON stops (jobId, status)',
+    'CREATE INDEX stopsByJob ON stops (jobId)',
+    'CREATE INDEX stopsByPosition ON stops (lat, lng)',
     `CREATE TABLE entries (
       id TEXT PRIMARY KEY NOT NULL,
       stopId TEXT NOT NULL REFERENCES stops (id) ON DELETE CASCADE,
@@ -74,16 +82,35 @@ const MIGRATIONS: string[][] = [
       uploadErrorCode TEXT
     )`,
     'CREATE INDEX mediaByStop ON media (stopId)',
+    'CREATE INDEX mediaByUploadState ON media (uploadState)',
     `CREATE TABLE outbox (
       sequence INTEGER PRIMARY KEY AUTOINCREMENT,
       id TEXT NOT NULL UNIQUE,
       jobId TEXT NOT NULL,
       op TEXT NOT NULL,
-      payload TEXT NOT NULL,
+      createdAt TEXT NOT NULL,
       attempts INTEGER NOT NULL,
-      nextTryAt TEXT NOT NULL
+      nextTryAt TEXT NOT NULL,
+      errorCode TEXT,
+      payloadBytes INTEGER NOT NULL,
+      payload TEXT NOT NULL,
+      baselineJson TEXT
     )`,
     'CREATE INDEX outboxByJob ON outbox (jobId)',
+    `CREATE TABLE conflicts (
+      jobId TEXT PRIMARY KEY NOT NULL REFERENCES jobs (id) ON DELETE CASCADE,
+      snapshotJson TEXT NOT NULL
+    )`,
+    `CREATE TABLE conflictStops (
+      jobId TEXT NOT NULL REFERENCES conflicts (jobId) ON DELETE CASCADE,
+      seq INTEGER NOT NULL,
+      stopJson TEXT NOT NULL,
+      PRIMARY KEY (jobId, seq)
+    )`,
+    `CREATE TABLE drafts (
+      key TEXT PRIMARY KEY NOT NULL,
+      value TEXT NOT NULL
+    )`,
   ],
 ];
 

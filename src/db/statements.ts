@@ -5,7 +5,10 @@ import type { SqlStatement, SqlValue } from '../platform/database';
 
 export type Row = Record<string, SqlValue> & { id: string };
 
-export function buildInsert(table: string, row: Row): SqlStatement {
+export function buildInsert(
+  table: string,
+  row: Record<string, SqlValue>,
+): SqlStatement {
   const columns = Object.keys(row);
   const placeholders = columns.map(() => '?');
   return {

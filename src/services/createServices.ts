@@ -1,62 +1,129 @@
-import { QueryClient } from '@tanstack/react-query';
-import { type ApiClient, createApiClient } from '../api/client';
+import type { QueryClient } from '@tanstack/react-query';
+import {
+  type ApiClient,
+  type ApiClientOptions,
+  createApiClient,
+} from '../api/client';
+import { createMediaClient } from '../api/media';
+import {
+  createDraftRepository,
+  type DraftRepository,
+} from '../db/draftRepository';
+import { createJobQueries, type JobQueries } from '../db/jobQueries';
 import { createJobRepository, type JobRepository } from '../db/jobRepository';
+import { createJobStorage } from '../db/jobStorage';
+import { createMemberWriteRunner } from '../db/memberWrites';
+import { getOrCreateId } from '../db/metadata';
 import { migrateDatabase } from '../db/migrations';
+import { requeueInterruptedUploads } from '../db/syncQueries';
+import { createUnsentChanges, type UnsentChanges } from '../db/unsentChanges';
 import { TEMPORARY_DIRECTORY } from '../platform/files';
 import type { Platform } from '../platform/types';
-import { type AppStore, createAppStore } from '../store/appStore';
+import {
+  type AppStore,
+  createAppStore,
+  selectPermissions,
+} from '../store/appStore';
 import {
   createSettingsStore,
   persistSettings,
   type SettingsStore,
 } from '../store/settingsStore';
-import { getJobQueryKey, JOB_COLLECTIONS_KEY } from './queryKeys';
+import {
+  type AccountService,
+  createAccountService,
+  restoreAccount,
+} from '../sync/accountService';
+import { createMediaService, type MediaService } from '../sync/mediaService';
+import { createSyncEngine, type SyncEngine } from '../sync/syncEngine';
+import type { SyncContext } from '../sync/types';
+import { createQueryClient, updateQueries } from './createQueryClient';
 
 export interface Services {
   platform: Platform;
   api: ApiClient;
-  jobs: JobRepository;
   store: AppStore;
   settings: SettingsStore;
   queryClient: QueryClient;
+  jobs: JobRepository;
+  jobQueries: JobQueries;
+  drafts: DraftRepository;
+  media: MediaService;
+  account: AccountService;
+  sync: SyncEngine;
+  unsentChanges: UnsentChanges;
 }
 
-function createQueryClient(): QueryClient {
-  return new QueryClient({
-    defaultOptions: {
-      // Queries read SQLite, which works offline and reports its own changes.
-      queries: { networkMode: 'always', retry: false, staleTime: Infinity },
-      mutations: { networkMode: 'always', gcTime: 0 },
-    },
-  });
-}
-
-/** The composition root. It opens local storage and makes no request. */
+/** The composition root. It makes no request and starts no timer. */
 export async function createServices(
   platform: Platform,
   apiUrl: string,
 ): Promise<Services> {
+  const { database, files } = platform;
   const store = createAppStore();
   const settings = createSettingsStore();
   const queryClient = createQueryClient();
 
   await Promise.all([
-    migrateDatabase(platform.database),
+    migrateDatabase(database),
     persistSettings(settings, platform.settingsStorage),
-    platform.files.deletePath(TEMPORARY_DIRECTORY),
+    files.deletePath(TEMPORARY_DIRECTORY),
   ]);
+  await requeueInterruptedUploads(database);
+  const installationId = await getOrCreateId(database, 'installationId');
+
+  const apiOptions: ApiClientOptions = {
+    baseUrl: apiUrl.replace(/\/$/, ''),
+    getAccessToken: () => store.getState().session?.accessToken ?? null,
+    onUnauthorized() {
+      store.setState({ session: null });
+      void platform.secureStorage.clearAccessToken();
+    },
+  };
+  const api = createApiClient(apiOptions);
+  const storage = createJobStorage(database, files, change =>
+    updateQueries(queryClient, change),
+  );
+  const context: SyncContext = {
+    platform,
+    apiUrl: apiOptions.baseUrl,
+    api,
+    mediaClient: createMediaClient(
+      platform.fileTransfer,
+      installationId,
+      apiOptions,
+    ),
+    storage,
+    store,
+    settings,
+    installationId,
+  };
+  await restoreAccount(context);
   platform.connectivity.watchState(state => store.setState(state));
 
-  const api = createApiClient({
-    baseUrl: apiUrl,
-    getAccessToken: () => store.getState().session?.accessToken ?? null,
-    onUnauthorized: () => store.setState({ session: null }),
-  });
+  const sync = createSyncEngine(context);
+  const runMemberWrite = createMemberWriteRunner(
+    storage,
+    () => selectPermissions(store.getState()),
+    sync.requestPush,
+  );
+  const jobs = createJobRepository(storage, runMemberWrite);
 
-  const jobs = createJobRepository(platform.database, (jobId, job) => {
-    queryClient.setQueryData(getJobQueryKey(jobId), job);
-    void queryClient.invalidateQueries({ queryKey: [JOB_COLLECTIONS_KEY] });
-  });
-
-  return { platform, api, jobs, store, settings, queryClient };
+  return {
+    platform,
+    api,
+    store,
+    settings,
+    queryClient,
+    jobs,
+    jobQueries: createJobQueries(database),
+    drafts: createDraftRepository(
+      storage,
+      () => store.getState().member !== null,
+    ),
+    media: createMediaService(context, jobs, runMemberWrite),
+    account: createAccountService(context),
+    sync,
+    unsentChanges: createUnsentChanges(storage, runMemberWrite),
+  };
 }

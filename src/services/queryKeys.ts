@@ -1,4 +1,4 @@
-/** The prefix of every query that reads several jobs, such as a list. */
+/** The prefix of every query that any local write can change, such as a list. */
 export const JOB_COLLECTIONS_KEY = 'jobCollections';
 
 export function getJobQueryKey(jobId: string): readonly string[] {

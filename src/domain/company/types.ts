@@ -28,3 +28,9 @@ export interface Session {
   accessToken: string;
   expiresAt: IsoInstant;
 }
+
+export interface Member {
+  id: string;
+  name: string;
+  role: Role;
+}

@@ -13,11 +13,17 @@ export interface StopsDiff {
   media: ListDiff<Media>;
 }
 
+export function indexById<Item extends { id: string }>(
+  items: Item[],
+): Map<string, Item> {
+  return new Map(items.map(item => [item.id, item]));
+}
+
 function diffById<Item extends { id: string }>(
   beforeItems: Item[],
   afterItems: Item[],
 ): ListDiff<Item> {
-  const unmatchedById = new Map(beforeItems.map(item => [item.id, item]));
+  const unmatchedById = indexById(beforeItems);
   const added: Item[] = [];
   const changed: ListDiff<Item>['changed'] = [];
   for (const after of afterItems) {

@@ -1,0 +1,95 @@
+import { Semaphore } from 'async-mutex';
+import { createNotUploadedError } from '../api/media';
+import type { JobRepository } from '../db/jobRepository';
+import type { RunMemberWrite } from '../db/memberWrites';
+import { hasMediaRow } from '../db/syncQueries';
+import { updateUploadFields } from '../db/syncWrites';
+import { createId } from '../domain/createId';
+import { createMedia } from '../domain/job/factories';
+import { MAX_MEDIA_BYTES } from '../domain/job/limits';
+import type { Media } from '../domain/job/types';
+import { addMedia } from '../domain/job/visitEdits';
+import { TEMPORARY_DIRECTORY } from '../platform/files';
+import type { SyncContext } from './types';
+
+const CONCURRENT_DOWNLOADS = 3;
+
+export interface CapturedFile extends Pick<
+  Media,
+  'stopId' | 'kind' | 'durationS'
+> {
+  jobId: string;
+  /** A `FileStore` path. The file is moved, and stays there after a failure. */
+  path: string;
+}
+
+export interface MediaService {
+  addCapturedFile(file: CapturedFile): Promise<Media>;
+  /** Resolves once the file is at `item.localUri`, downloading it if needed. */
+  ensureLocalFile(item: Media): Promise<void>;
+  retryUpload(jobId: string, mediaId: string): Promise<void>;
+}
+
+export function createMediaService(
+  { platform: { files }, mediaClient, storage }: SyncContext,
+  jobs: JobRepository,
+  runMemberWrite: RunMemberWrite,
+): MediaService {
+  const downloadSemaphore = new Semaphore(CONCURRENT_DOWNLOADS);
+
+  async function downloadFile(item: Media, key: string): Promise<void> {
+    const temporaryPath = `${TEMPORARY_DIRECTORY}/${createId()}`;
+    try {
+      await mediaClient.downloadFile(key, temporaryPath);
+      await storage.runExclusive(async ({ database }) => {
+        if (!(await hasMediaRow(database, item.id))) {
+          throw new Error(`media ${item.id} was deleted during its download`);
+        }
+        await files.moveFile(temporaryPath, item.localUri);
+      });
+    } finally {
+      await files.deletePath(temporaryPath);
+    }
+  }
+
+  return {
+    async addCapturedFile({ jobId, stopId, kind, durationS, path }) {
+      const byteCount = await files.getSizeBytes(path);
+      if (byteCount > MAX_MEDIA_BYTES) {
+        throw new RangeError(
+          `file size must be at most ${MAX_MEDIA_BYTES}, got ${byteCount}`,
+        );
+      }
+      const item = createMedia({ stopId, kind, durationS }, new Date());
+      await files.moveFile(path, item.localUri);
+      try {
+        await jobs.editJob(jobId, job => addMedia(job, item));
+      } catch (error) {
+        await files.moveFile(item.localUri, path);
+        throw error;
+      }
+      return item;
+    },
+
+    async ensureLocalFile(item) {
+      const { localUri, remoteKey } = item;
+      if (await files.hasFile(localUri)) {
+        return;
+      }
+      if (remoteKey === null) {
+        throw createNotUploadedError(item.id);
+      }
+      await downloadSemaphore.runExclusive(() => downloadFile(item, remoteKey));
+    },
+
+    retryUpload: (jobId, mediaId) =>
+      runMemberWrite('canEdit', async writer => {
+        await updateUploadFields(
+          writer,
+          jobId,
+          item => item.id === mediaId && item.uploadState === 'failed',
+          { uploadState: 'queued' },
+        );
+      }),
+  };
+}
