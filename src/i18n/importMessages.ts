@@ -15,7 +15,7 @@ export function describeFileError(t: TFunction, error: unknown): string {
 export function describeRowProblem(t: TFunction, problem: RowProblem): string {
   return t(`stopImport.rowProblems.${problem.code}`, {
     ...problem,
-    field: 'field' in problem && t(`stopImport.fields.${problem.field}`),
+    field: t(`stopImport.fields.${problem.field}`),
   });
 }
 

@@ -98,6 +98,7 @@ export async function openZip(
   }
   const checksums = new Set(directory.map(entry => entry.checksum));
   const entriesByName = await loadEntries(await readAllBytes(source, options));
+  const sizesByName = new Map<string, number>();
 
   return {
     entryNames: [...entriesByName.keys()],
@@ -107,6 +108,8 @@ export async function openZip(
       if (!entry) {
         throw new FileError({ code: 'missing_entry', name });
       }
+      // An entry that is read again counts towards the total once.
+      remainingBytes += sizesByName.get(name) ?? 0;
       const maxBytes = Math.min(limitMb * BYTES_PER_MB, remainingBytes);
       const bytes = await inflateEntry(
         entry,
@@ -116,6 +119,7 @@ export async function openZip(
           : { code: 'entry_too_large', name, limitMb },
       );
       remainingBytes -= bytes.length;
+      sizesByName.set(name, bytes.length);
       // JSZip's own `checkCRC32` inflates every entry without a size limit.
       if (!checksums.has(CRC32.buf(bytes))) {
         throw new FileError({ code: 'damaged' });

@@ -47,12 +47,13 @@ function readCoordinates(draft: RowDraft): Coordinates | RowProblem | null {
   const lat = parseDegrees(draft.lat, 'ns');
   const lng = parseDegrees(draft.lng, 'ew');
   if (lat === null || lng === null || Math.abs(lng) > 180) {
-    return { code: 'invalid_coordinates', value };
+    const field = lat === null ? 'lat' : 'lng';
+    return { code: 'invalid_coordinates', field, value };
   }
   if (Math.abs(lat) > 90) {
     const isSwapped = Math.abs(lat) <= 180 && Math.abs(lng) <= 90;
     const code = isSwapped ? 'swapped_coordinates' : 'invalid_coordinates';
-    return { code, value };
+    return { code, field: 'lat', value };
   }
   // Exports write 0, 0 for an unknown position.
   return lat === 0 && lng === 0 ? null : { lat, lng };
@@ -63,20 +64,21 @@ function readWindow(draft: RowDraft): TimeWindow | RowProblem {
     ? { windowStart: null, windowEnd: null }
     : parseWindow(draft.window);
   if (!timeWindow) {
-    return { code: 'invalid_window', value: draft.window };
+    return { code: 'invalid_window', field: 'window', value: draft.window };
   }
   for (const side of ['windowStart', 'windowEnd'] as const) {
     if (!isBlank(draft[side])) {
       timeWindow[side] = parseTime(draft[side]);
       if (timeWindow[side] === null) {
-        return { code: 'invalid_time', value: draft[side] };
+        return { code: 'invalid_time', field: side, value: draft[side] };
       }
     }
   }
   const { windowStart, windowEnd } = timeWindow;
+  const field = isBlank(draft.windowEnd) ? 'window' : 'windowEnd';
   return isValidWindow(windowStart, windowEnd)
     ? timeWindow
-    : { code: 'window_order', value: `${windowStart}–${windowEnd}` };
+    : { code: 'window_order', field, value: `${windowStart}–${windowEnd}` };
 }
 
 function rejectRow(problem: RowProblem): RowResult {
@@ -103,8 +105,12 @@ export function parseDraft(draft: RowDraft): RowResult {
   const hasDwell = !isBlank(draft.dwell);
   const dwellMin = hasDwell ? parseDwellMin(draft.dwell) : null;
   if (hasDwell && dwellMin === null) {
-    const value = draft.dwell;
-    return rejectRow({ code: 'invalid_dwell', value, limit: MAX_DWELL_MIN });
+    return rejectRow({
+      code: 'invalid_dwell',
+      field: 'dwell',
+      value: draft.dwell,
+      limit: MAX_DWELL_MIN,
+    });
   }
   const timeWindow = readWindow(draft);
   if ('code' in timeWindow) {

@@ -106,7 +106,10 @@ export function parseRows(
       cells,
       draft,
       result: hasExtraCells(cells)
-        ? { kind: 'invalid', problem: { code: 'extra_cells' } }
+        ? {
+            kind: 'invalid',
+            problem: { code: 'extra_cells', field: 'address' },
+          }
         : parseDraft(draft),
     };
   });

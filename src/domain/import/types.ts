@@ -44,19 +44,14 @@ export interface ImportedStop {
   coordinates?: Coordinates;
 }
 
-export type RowProblem =
+/** Why a row is invalid, and the field to correct. */
+export type RowProblem = { field: StopField } & (
   | { code: 'extra_cells' }
-  | { code: 'too_long'; field: StopField; limit: number }
+  | { code: 'too_long'; limit: number }
   | { code: 'invalid_dwell'; value: string; limit: number }
-  | {
-      code:
-        | 'invalid_time'
-        | 'invalid_window'
-        | 'window_order'
-        | 'invalid_coordinates'
-        | 'swapped_coordinates';
-      value: string;
-    };
+  | { code: 'invalid_time' | 'invalid_window' | 'window_order'; value: string }
+  | { code: 'invalid_coordinates' | 'swapped_coordinates'; value: string }
+);
 
 export type RowResult =
   | { kind: 'valid'; stop: ImportedStop }

@@ -47,9 +47,10 @@ export async function openJobFile(
     now,
   );
 
-  const entryNames = new Set(zip.entryNames);
+  // Each entry is used once, or a small file could fill the disk with copies.
+  const unusedNames = new Set(zip.entryNames);
   for (const name of entryNamesByMediaId.values()) {
-    if (!entryNames.has(rootPrefix + name)) {
+    if (!unusedNames.delete(rootPrefix + name)) {
       throw new FileError({ code: 'missing_entry', name });
     }
   }

@@ -1,7 +1,5 @@
 export const archive = {
   title: 'Archive',
-  jobCount_one: '{{count}} job',
-  jobCount_other: '{{count}} jobs',
   prompt: 'Unlock the Archive',
   unlock: 'Unlock',
   lock: 'Lock the Archive',
@@ -16,11 +14,21 @@ export const archive = {
   emptyMessage:
     "Choose Archive in a job's menu to keep it here, behind the lock.",
   backToJobs: 'Back to jobs',
-  search: 'Search the Archive',
-  noMatches: 'No archived job has “{{text}}” in its name.',
   progress: '{{doneCount}} of {{stopCount}} done',
   restore: 'Restore',
   restoreHint: 'Move it back to your jobs',
   restored: '“{{name}}” is back in your jobs',
   exportHint: 'Share it as a file',
+  delete: {
+    title: 'Delete “{{name}}”?',
+    message:
+      "Its stops, notes, photos and voice clips are removed from this phone. This can't be undone.",
+    unsentChanges_one: "{{count}} change hasn't reached your company yet.",
+    unsentChanges_other: "{{count}} changes haven't reached your company yet.",
+    unsentUploads_one:
+      "{{count}} photo or clip isn't uploaded yet and will be lost.",
+    unsentUploads_other:
+      "{{count}} photos or clips aren't uploaded yet and will be lost.",
+    deleted: 'Job deleted',
+  },
 };

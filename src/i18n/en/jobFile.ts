@@ -14,8 +14,8 @@ export const jobFile = {
     dropped_other: "Stops {{stopNumbers}} won't be imported",
     mediaDropped: "Photos and voice clips won't be imported",
     mediaDroppedReason: 'Your company has turned them off.',
-    stops: 'Stops',
     submit: 'Import job',
+    imported: 'Job imported',
   },
   export: {
     title: 'Export',
@@ -30,7 +30,7 @@ export const jobFile = {
     pcHint:
       'Another phone opens it with Import file. On a PC, rename it to end in .zip and extract it.',
     submit: 'Share file',
-    downloading: 'Downloading photos and clips',
+    downloading: 'Collecting photos and clips',
     writing: 'Preparing the file',
     missing_one: "{{count}} file couldn't be downloaded",
     missing_other: "{{count}} files couldn't be downloaded",

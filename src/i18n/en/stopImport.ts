@@ -115,7 +115,6 @@ export const stopImport = {
   },
   preview: {
     checking: 'Checking addresses',
-    progress: '{{checkedCount}} of {{totalCount}}',
     paused_one: "{{count}} row hasn't been checked",
     paused_other: "{{count}} rows haven't been checked",
     resume: 'Check now',
@@ -138,7 +137,7 @@ export const stopImport = {
     discardRest: 'Discard the rest',
     done: 'Done',
     skip: 'Skip',
-    editRow: 'Edit row {{rowNumber}}',
+    openEditor: 'Edit row {{rowNumber}}',
     skipRow: 'Skip row {{rowNumber}}',
     restoreRow: 'Undo skipping row {{rowNumber}}',
   },
@@ -158,6 +157,8 @@ export const stopImport = {
   editor: {
     original: 'In your list',
     dwellHint: "Minutes. Leave it empty for the job's default.",
+    coordinatesHint:
+      'These place the pin. Clear both to look up the address instead.',
     save: 'Save and check',
     skip: 'Skip row',
     addressRequired: 'Enter an address.',

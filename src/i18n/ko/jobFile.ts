@@ -13,8 +13,8 @@ export const jobFile: KoreanStrings<typeof english> = {
     dropped_other: '{{stopNumbers}}번 방문지는 가져오지 않아요',
     mediaDropped: '사진과 음성은 가져오지 않아요',
     mediaDroppedReason: '회사에서 사진과 음성을 꺼 두었어요.',
-    stops: '방문지',
     submit: '작업 가져오기',
+    imported: '작업을 가져왔어요',
   },
   export: {
     title: '내보내기',
@@ -29,7 +29,7 @@ export const jobFile: KoreanStrings<typeof english> = {
     pcHint:
       '다른 휴대폰에서는 파일 가져오기로 열어요. PC에서는 확장자를 .zip으로 바꾼 뒤 압축을 푸세요.',
     submit: '파일 공유',
-    downloading: '사진과 음성 내려받는 중',
+    downloading: '사진과 음성 모으는 중',
     writing: '파일 만드는 중',
     missing_other: '파일 {{count}}개를 내려받지 못했어요',
     missingMessage: '연결된 뒤 다시 시도하거나, 빼고 공유하세요.',

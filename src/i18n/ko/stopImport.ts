@@ -115,7 +115,6 @@ export const stopImport: KoreanStrings<typeof english> = {
   },
   preview: {
     checking: '주소 확인 중',
-    progress: '{{checkedCount}} / {{totalCount}}',
     paused_other: '{{count}}개 행을 아직 확인하지 않았어요',
     resume: '지금 확인',
     unreachableTitle: '회사 서비스에 연결할 수 없어요',
@@ -132,7 +131,7 @@ export const stopImport: KoreanStrings<typeof english> = {
     discardRest: '나머지 버리기',
     done: '완료',
     skip: '건너뛰기',
-    editRow: '{{rowNumber}}행 수정',
+    openEditor: '{{rowNumber}}행 수정',
     skipRow: '{{rowNumber}}행 건너뛰기',
     restoreRow: '{{rowNumber}}행 건너뛰기 실행 취소',
   },
@@ -151,6 +150,7 @@ export const stopImport: KoreanStrings<typeof english> = {
   editor: {
     original: '목록의 원래 내용',
     dwellHint: '분 단위예요. 비워 두면 작업의 기본값을 써요.',
+    coordinatesHint: '핀은 이 좌표에 놓여요. 둘 다 지우면 주소로 찾아요.',
     save: '저장하고 확인',
     skip: '행 건너뛰기',
     addressRequired: '주소를 입력하세요.',

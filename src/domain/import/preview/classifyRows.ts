@@ -6,6 +6,7 @@ import type {
   ImportTarget,
   PreviewRow,
   RowCounts,
+  RowStatus,
 } from './types';
 
 function classifyRow(
@@ -100,4 +101,13 @@ export function countOpenRows(counts: RowCounts): number {
 
 export function isRowUnreachable({ lookup }: PreviewRow): boolean {
   return lookup?.reason?.code === 'unreachable';
+}
+
+export function getRowNumbers(
+  rows: ClassifiedRow[],
+  status: RowStatus,
+): number[] {
+  return rows
+    .filter(row => row.status === status)
+    .map(({ row }) => row.rowNumber);
 }

@@ -26,6 +26,8 @@ export interface ImportPreviewState {
   rows: ClassifiedRow[];
   counts: RowCounts;
   isGeocoding: boolean;
+  /** Whether a row has been edited, resolved, discarded or added. */
+  hasUserChanges: boolean;
 }
 
 export interface ImportPreview {
@@ -56,6 +58,12 @@ export function createImportPreview(
       rows: classifiedRows,
       counts: countRows(classifiedRows),
       isGeocoding: abortController !== null,
+      hasUserChanges: rows.some(
+        ({ draft, outcome, candidateIndex }, index) =>
+          draft !== parsedRows[index].draft ||
+          outcome !== undefined ||
+          candidateIndex !== undefined,
+      ),
     };
   }
   const store = createStore(computeState);

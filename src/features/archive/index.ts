@@ -1,0 +1,1 @@
+export { ArchiveScreen } from './screens/ArchiveScreen';

@@ -1,0 +1,11 @@
+import type { JobSummary } from '../../domain/job/types';
+
+export interface ArchiveActions {
+  restoreJob(job: JobSummary): void;
+  exportJob(job: JobSummary): void;
+  deleteJob(job: JobSummary): void;
+  loadMoreJobs(): void;
+  reloadJobs(): void;
+  lockArchive(): void;
+  goBack(): void;
+}

@@ -1,0 +1,41 @@
+import { isRowUnreachable } from '../../domain/import/preview/classifyRows';
+import type { ClassifiedRow } from '../../domain/import/preview/types';
+
+/** The groups by which the preview counts and filters its rows. */
+export type RowGroup =
+  'ready' | 'check' | 'notFound' | 'skipped' | 'dropped' | 'added';
+
+export function getRowGroup({ status, row }: ClassifiedRow): RowGroup {
+  switch (status) {
+    case 'ok':
+      return 'ready';
+    case 'failed':
+      return isRowUnreachable(row) ? 'check' : 'notFound';
+    case 'ambiguous':
+    case 'invalid':
+    case 'pending':
+      return 'check';
+    default:
+      return status;
+  }
+}
+
+/** A row with a picked candidate stays at the top, so it does not jump away. */
+function needsAttention(row: ClassifiedRow): boolean {
+  return row.status === 'ok'
+    ? row.lookup.status !== 'ok' || row.duplicate !== undefined
+    : ['ambiguous', 'failed', 'invalid'].includes(row.status);
+}
+
+/** Returns the rows to list: those that need attention, then the others. */
+export function selectVisibleRows(
+  rows: ClassifiedRow[],
+  group: RowGroup | null,
+): ClassifiedRow[] {
+  const visibleRows = rows.filter(row =>
+    group ? getRowGroup(row) === group : row.status !== 'added',
+  );
+  return visibleRows
+    .filter(needsAttention)
+    .concat(visibleRows.filter(row => !needsAttention(row)));
+}
