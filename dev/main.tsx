@@ -6,6 +6,7 @@ import {
   handleLifecycleCommands,
 } from './browser/appLifecycle';
 import { emulateBackButton } from './browser/backButton';
+import { linkFromUrl } from './browser/linkFromUrl';
 import { loadFonts } from './browser/loadFonts';
 import { emulateTextScale } from './browser/textScale';
 import { applyPendingReinstall } from './controls/reinstall';
@@ -28,10 +29,10 @@ async function startApp(): Promise<void> {
 
   await applyPendingReinstall();
   const [platform] = await Promise.all([createBrowserPlatform(), loadFonts()]);
+  const apiUrl = window.location.origin + API_PATH;
+  await linkFromUrl(platform, apiUrl).catch(reportError);
   window.phonePlatform = platform;
-  createRoot(container).render(
-    <App platform={platform} apiUrl={window.location.origin + API_PATH} />,
-  );
+  createRoot(container).render(<App platform={platform} apiUrl={apiUrl} />);
 }
 
 void startApp();

@@ -13,7 +13,7 @@ export function Panel(): ReactElement {
     <main className="panel">
       <Group justify="space-between" wrap="nowrap" mb="md">
         <div>
-          <Title order={1} size="h3">
+          <Title order={1} fz="xl">
             Dev panel
           </Title>
           <Text size="sm" c="dimmed">

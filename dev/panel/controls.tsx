@@ -29,14 +29,14 @@ export function Section({ icon, title, children }: SectionProps): ReactElement {
       aria-label={title}
       withBorder
       radius="lg"
-      p="md"
-      mb="md"
+      p="lg"
+      mb="lg"
     >
       <Group gap="sm" mb="sm">
-        <ThemeIcon variant="light">
+        <ThemeIcon variant="light" radius={8}>
           <FontAwesomeIcon icon={icon} size="sm" />
         </ThemeIcon>
-        <Title order={2} size="h5">
+        <Title order={2} size="h3">
           {title}
         </Title>
       </Group>
@@ -79,14 +79,17 @@ export function SwitchRow({
   onChange,
 }: ControlProps<boolean>): ReactElement {
   return (
-    <Row label={label}>
-      <Switch
-        aria-label={label}
-        checked={value}
-        withThumbIndicator={false}
-        onChange={event => onChange(event.currentTarget.checked)}
-      />
-    </Row>
+    <Switch
+      label={label}
+      labelPosition="left"
+      checked={value}
+      classNames={{
+        body: 'switch-row',
+        input: 'switch-row-input',
+        label: 'switch-row-label',
+      }}
+      onChange={event => onChange(event.currentTarget.checked)}
+    />
   );
 }
 
@@ -109,6 +112,7 @@ export function ChoiceRow<Value extends string>({
       <SegmentedControl
         aria-label={label}
         size="xs"
+        styles={{ label: { padding: '4px 10px' } }}
         data={options}
         value={value}
         onChange={selectedValue => onChange(selectedValue as Value)}

@@ -1,18 +1,13 @@
-import '@mantine/core/styles.css';
+import '@mantine/core/styles.layer.css';
 import 'pretendard/dist/web/variable/pretendardvariable.css';
+import '../../console/src/theme/global.css';
 import './panel.css';
-import { colorsTuple, createTheme, MantineProvider } from '@mantine/core';
+import { MantineProvider } from '@mantine/core';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createRoot } from 'react-dom/client';
-import { lightColors } from '../../src/theme/tokens';
+import { resolveCssVariables } from '../../console/src/theme/cssVariables';
+import { theme } from '../../console/src/theme/theme';
 import { Panel } from './Panel';
-
-const theme = createTheme({
-  fontFamily: 'Pretendard Variable',
-  colors: { brand: colorsTuple(lightColors.primary) },
-  primaryColor: 'brand',
-  defaultRadius: 'md',
-});
 
 const queryClient = new QueryClient({
   defaultOptions: {
@@ -23,7 +18,11 @@ const queryClient = new QueryClient({
 });
 
 createRoot(document.body.appendChild(document.createElement('div'))).render(
-  <MantineProvider theme={theme} defaultColorScheme="auto">
+  <MantineProvider
+    theme={theme}
+    cssVariablesResolver={resolveCssVariables}
+    defaultColorScheme="auto"
+  >
     <QueryClientProvider client={queryClient}>
       <div className="preview-layout">
         {window.location.pathname !== '/panel' && (

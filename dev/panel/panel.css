@@ -32,3 +32,21 @@
 .panel-sections > * {
   break-inside: avoid;
 }
+
+.switch-row {
+  align-items: center;
+  justify-content: space-between;
+  min-height: 28px;
+}
+
+.switch-row-label {
+  font-size: var(--mantine-font-size-sm);
+}
+
+/* The whole row is the switch's target. */
+.switch-row-input {
+  z-index: 2;
+  width: 100%;
+  height: 100%;
+  cursor: pointer;
+}

@@ -1,11 +1,11 @@
-import { spawn } from 'node:child_process';
+import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import pWaitFor from 'p-wait-for';
 import { ROOT_DIRECTORY } from './paths';
 
 const START_TIMEOUT_MS = 180_000;
-const STOP_TIMEOUT_MS = 5_000;
+const STOP_TIMEOUT_MS = 3_000;
 const RETAINED_LINE_COUNT = 30;
 
 export interface Command {
@@ -29,14 +29,14 @@ export interface ProcessHandle {
   getPid(): number | undefined;
   /** Resolves when the process is ready. It can follow `stop` or `kill`. */
   start(): Promise<void>;
-  /** Sends SIGTERM to the process group, then SIGKILL after STOP_TIMEOUT_MS. */
+  /** Sends SIGTERM, and kills the process group after STOP_TIMEOUT_MS. */
   stop(): Promise<void>;
   /** Sends SIGKILL to the process group. */
   kill(): Promise<void>;
 }
 
 interface ProcessGroup {
-  pid: number;
+  leader: ChildProcess;
   recentLines: string[];
   hasExited: boolean;
   exitCode: Promise<number | null>;
@@ -44,20 +44,18 @@ interface ProcessGroup {
 
 const runningGroups = new Set<ProcessGroup>();
 
-function signalGroup(group: ProcessGroup, signal: NodeJS.Signals): void {
+function killGroup(group: ProcessGroup): void {
   try {
-    process.kill(-group.pid, signal);
+    process.kill(-Number(group.leader.pid), 'SIGKILL');
   } catch (error) {
-    // ESRCH: the group has ended, and its `close` event is still pending.
+    // ESRCH means that the group has no process left.
     if ((error as NodeJS.ErrnoException).code !== 'ESRCH') {
       throw error;
     }
   }
 }
 
-process.on('exit', () =>
-  runningGroups.forEach(group => signalGroup(group, 'SIGKILL')),
-);
+process.on('exit', () => runningGroups.forEach(killGroup));
 
 /** OSRM and Celery have child processes, so each command gets its own group. */
 async function spawnGroup({
@@ -77,7 +75,7 @@ async function spawnGroup({
   await once(child, 'spawn');
 
   const group: ProcessGroup = {
-    pid: child.pid as number,
+    leader: child,
     recentLines: [],
     hasExited: false,
     exitCode: once(child, 'close').then(([exitCode]) => {
@@ -87,7 +85,7 @@ async function spawnGroup({
     }),
   };
   runningGroups.add(group);
-  child.once('exit', () => signalGroup(group, 'SIGKILL'));
+  child.once('exit', () => killGroup(group));
 
   for (const input of [child.stdout, child.stderr]) {
     createInterface({ input }).on('line', line => {
@@ -138,15 +136,15 @@ export function createProcessHandle(command: ServerCommand): ProcessHandle {
     const group = currentGroup;
     currentGroup = undefined;
     if (group && !group.hasExited) {
-      signalGroup(group, signal);
-      const timer = setTimeout(signalGroup, STOP_TIMEOUT_MS, group, 'SIGKILL');
+      group.leader.kill(signal);
+      const timer = setTimeout(killGroup, STOP_TIMEOUT_MS, group);
       await group.exitCode;
       clearTimeout(timer);
     }
   }
 
   return {
-    getPid: () => currentGroup?.pid,
+    getPid: () => currentGroup?.leader.pid,
     start,
     stop: () => terminateGroup('SIGTERM'),
     kill: () => terminateGroup('SIGKILL'),

@@ -128,6 +128,8 @@ export async function createStackConfig({
       SMTP_USERNAME: '',
       PYTHONPATH: DEV_DIRECTORY,
       PYTHONUNBUFFERED: '1',
+      // Without the bytecode cache, each process compiles every package again.
+      PYTHONDONTWRITEBYTECODE: '',
     },
   };
 }

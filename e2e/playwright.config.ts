@@ -1,0 +1,31 @@
+import { defineConfig } from '@playwright/test';
+import { getChromiumLaunchOptions } from '../dev/stack/chromium';
+
+// Workers load this file too, and inherit the runner's value.
+process.env.E2E_RUN_ID ??= String(process.pid);
+
+export default defineConfig({
+  globalSetup: './support/globalSetup.ts',
+  outputDir: `../test-results/${process.env.E2E_RUN_ID}`,
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: {
+    launchOptions: getChromiumLaunchOptions(),
+    actionTimeout: 20_000,
+    locale: 'en-GB',
+    timezoneId: 'Europe/Helsinki',
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'api', testDir: 'api' },
+    { name: 'app', testDir: 'app' },
+    {
+      name: 'console',
+      testDir: 'console',
+      use: { viewport: { width: 1440, height: 900 } },
+    },
+  ],
+});
