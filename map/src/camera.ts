@@ -77,14 +77,16 @@ export function createCamera(map: MapLibreMap, initialScene: MapScene): Camera {
 
   return {
     setScene(newScene, features) {
-      const newBounds = computeBounds(newScene, features);
-      const duration = bounds.isEmpty() ? 0 : transitionDurationMs;
-      const isFitUnchanged =
-        isEqual(newBounds, bounds) && isEqual(newScene.insets, scene.insets);
+      const [previousBounds, previousInsets] = [bounds, scene.insets];
       scene = newScene;
-      bounds = newBounds;
-      if (!isFitUnchanged) {
-        applyAutoFit(duration);
+      bounds = computeBounds(scene, features);
+      if (previousBounds.isEmpty() || bounds.isEmpty()) {
+        applyAutoFit(0);
+      } else if (
+        !isEqual(bounds.toArray(), previousBounds.toArray()) ||
+        !isEqual(scene.insets, previousInsets)
+      ) {
+        applyAutoFit(transitionDurationMs);
       }
     },
     fitRoutes() {

@@ -9,7 +9,7 @@
     <title>Siteround map</title>
     <link rel="stylesheet" href="page.css" />
   </head>
-  <body aria-busy="true">
+  <body>
     <div id="map"></div>
     <div id="picker-pin"></div>
     <p id="region-notice" hidden></p>

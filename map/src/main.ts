@@ -5,11 +5,7 @@ import { prewarm } from 'maplibre-gl';
 import type { MapScene } from '../../src/domain/map/protocol';
 import { createMap } from './createMap';
 import { addCommandListener, postEvent } from './hostBridge';
-import {
-  createMapController,
-  type MapController,
-  setPageBusy,
-} from './mapController';
+import { createMapController, type MapController } from './mapController';
 
 // Labels are rasterized and chips are measured once, so fonts must load first.
 const fontsPromise = Promise.allSettled(
@@ -22,7 +18,6 @@ async function startMap(scene: MapScene): Promise<MapController | null> {
     return createMapController(await createMap(scene), scene);
   } catch (error) {
     console.error(error);
-    setPageBusy(false);
     postEvent({ type: 'failed' });
     return null;
   }

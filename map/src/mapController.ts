@@ -23,10 +23,6 @@ export interface MapController {
   handleCommand(command: MapCommand): void;
 }
 
-export function setPageBusy(isBusy: boolean): void {
-  document.body.setAttribute('aria-busy', String(isBusy));
-}
-
 function postCenter(map: MapLibreMap): void {
   const { lat, lng } = map.getCenter().wrap();
   postEvent({
@@ -67,7 +63,6 @@ export function createMapController(
   function renderScene(): void {
     const colors = colorsByScheme[scene.scheme];
     const features = buildRouteFeatures(scene.routes, colors);
-    setPageBusy(true);
     applyColors(map, colors);
     document.body.style.setProperty(
       '--insetBottom',
@@ -86,8 +81,6 @@ export function createMapController(
   }
 
   document.body.dataset.mode = initialScene.mode;
-  map.on('movestart', () => setPageBusy(true));
-  map.on('idle', () => setPageBusy(false));
   map.on('moveend', () => updateRegionNotice(map, scene));
   if (initialScene.mode === 'picker') {
     postCenter(map);

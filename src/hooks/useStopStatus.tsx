@@ -1,11 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusReasonSheet } from '../components/common/StatusReasonSheet';
-import { showToast } from '../components/ui';
 import type { StatusReason, Stop, StopStatus } from '../domain/job/types';
 import { restoreStopStatus, setStopStatus } from '../domain/job/visitEdits';
 import { usePlatform } from '../services/ServicesContext';
-import { useEditJob } from './useEditJob';
+import { useUndoableEdit } from './useUndoableEdit';
 
 interface ReasonRequest {
   stop: Stop;
@@ -22,7 +21,7 @@ interface StopStatusControls {
 export function useStopStatus(jobId: string): StopStatusControls {
   const { t } = useTranslation();
   const { haptics } = usePlatform();
-  const editJob = useEditJob(jobId);
+  const saveUndoableEdit = useUndoableEdit(jobId);
   const [request, setRequest] = useState<ReasonRequest | null>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -31,21 +30,16 @@ export function useStopStatus(jobId: string): StopStatusControls {
     status: StopStatus,
     reason: StatusReason | null,
   ): Promise<void> {
-    const savedJob = await editJob(job =>
-      setStopStatus(job, stop.id, { status, reason, now: new Date() }),
-    );
-    if (!savedJob) {
-      return;
-    }
-    haptics.playFeedback(status === 'done' ? 'success' : 'selection');
-    showToast({
-      tone: status === 'done' ? 'success' : 'primary',
+    const isSaved = await saveUndoableEdit({
+      applyEdit: job =>
+        setStopStatus(job, stop.id, { status, reason, now: new Date() }),
+      revertEdit: job => restoreStopStatus(job, stop),
       message: t(`route.statusChanged.${status}`, { stop: stop.place.label }),
-      action: {
-        label: t('common.undo'),
-        onPress: () => editJob(job => restoreStopStatus(job, stop)),
-      },
+      tone: status === 'done' ? 'success' : 'primary',
     });
+    if (isSaved) {
+      haptics.playFeedback(status === 'done' ? 'success' : 'selection');
+    }
   }
 
   function changeStopStatus(stop: Stop, status: StopStatus): void {

@@ -24,8 +24,7 @@ export const route: KoreanStrings<typeof english> = {
   offline: '오프라인',
   readOnly: '읽기 전용',
   fitRoute: '전체 경로 보기',
-  expandList: '방문지 목록 펼치기',
-  collapseList: '방문지 목록 접기',
+  toggleList: '방문지 목록 펼치기 또는 접기',
   position: {
     show: '내 위치 보기',
     denied: '위치 권한이 꺼져 있어요',
@@ -35,7 +34,6 @@ export const route: KoreanStrings<typeof english> = {
   startRoute: '경로 시작',
   departure: {
     planned: '{{time}} 출발 예정',
-    updatesTimes: '지금 출발하면 시간을 다시 계산해요.',
     movesToToday: '지금 출발하면 오늘 작업으로 바뀌어요.',
     leaveNow: '지금 출발',
     updated: '{{time}}에 출발해요',
@@ -57,8 +55,10 @@ export const route: KoreanStrings<typeof english> = {
   },
   actions: {
     editJob: '작업 수정',
+    viewPlan: '계획 보기',
     addStop: '방문지 추가',
     optimize: '최적화',
+    optimizeRoute: '경로 최적화',
     optimizeRemaining: '남은 경로 최적화',
     makeNext: '다음 순서로',
     moveToEnd: '맨 뒤로 보내기',

@@ -1,0 +1,87 @@
+import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { joinDetails } from '../../../components/common/joinDetails';
+import { OptimizeSavingBadge } from '../../../components/common/OptimizeSavingBadge';
+import { Badge, Text } from '../../../components/ui';
+import { useFormatter } from '../../../i18n/FormatterContext';
+import { spacing } from '../../../theme/tokens';
+import type { RouteProps } from '../types';
+import { RouteStats } from './RouteStats';
+
+export function PlanningSummary({ state, actions }: RouteProps): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { job, schedule, isLoadingRoadLegs, optimizeResult } = state;
+  const lateCount = schedule.stops.filter(stop => stop.late).length;
+  const travelSource = isLoadingRoadLegs ? 'loading' : schedule.travelSource;
+  const details = joinDetails([
+    t('route.summary.leaveAt', {
+      time: formatter.formatTime(job.departureTime),
+    }),
+    t(`route.travelSource.${travelSource}`),
+  ]);
+
+  return (
+    <View>
+      <View style={styles.line}>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          style={styles.text}
+        >
+          {job.name}
+        </Text>
+        <View style={styles.savingBadge}>
+          <OptimizeSavingBadge
+            result={optimizeResult}
+            onPress={actions.showOptimizeResult}
+          />
+        </View>
+      </View>
+      <View style={[styles.line, styles.details]}>
+        <Text variant="caption" color="onSurfaceVariant" style={styles.text}>
+          {details}
+        </Text>
+        {lateCount > 0 && (
+          <Badge
+            tone="error"
+            icon={faClock}
+            label={t('route.summary.lateStops', { count: lateCount })}
+          />
+        )}
+      </View>
+      <RouteStats
+        stats={[
+          {
+            label: t('route.summary.distance'),
+            value: formatter.formatDistance(schedule.totalDistanceM),
+          },
+          {
+            label: t('route.summary.duration'),
+            value: formatter.formatDuration(schedule.totalDurationS),
+          },
+          {
+            label: t('route.summary.finish'),
+            value: formatter.formatScheduleTime(schedule.finishTimeS),
+          },
+        ]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  text: { flexGrow: 1, flexBasis: 160 },
+  details: { marginTop: 2, marginBottom: spacing.md },
+  // The badge's touch target is taller than the title's line.
+  savingBadge: { marginVertical: -spacing.md },
+});

@@ -1,0 +1,66 @@
+import { faCalendarPlus } from '@fortawesome/free-solid-svg-icons/faCalendarPlus';
+import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
+import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
+import { faWandMagicSparkles } from '@fortawesome/free-solid-svg-icons/faWandMagicSparkles';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomBar, Button, ButtonRow } from '../../../components/ui';
+import { countOutcomes } from '../countOutcomes';
+import type { RouteProps } from '../types';
+
+function PlanningButtons({ state, actions }: RouteProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ButtonRow>
+      {state.job.state === 'draft' && (
+        <Button
+          variant="tonal"
+          icon={faWandMagicSparkles}
+          label={t('route.actions.optimize')}
+          onPress={actions.optimizeRoute}
+        />
+      )}
+      <Button
+        icon={faPlay}
+        label={t('route.startRoute')}
+        onPress={actions.startRoute}
+      />
+    </ButtonRow>
+  );
+}
+
+function CompletionButton({ state, actions }: RouteProps): ReactElement {
+  const { t } = useTranslation();
+  const { skippedCount, failedCount } = countOutcomes(state.job);
+  const count = skippedCount + failedCount;
+  return count > 0 ? (
+    <Button
+      icon={faCalendarPlus}
+      label={t('route.completed.carryOver', { count })}
+      onPress={actions.copyUnfinishedStops}
+    />
+  ) : (
+    <Button
+      label={t('route.completed.backToJobs')}
+      onPress={actions.openJobs}
+    />
+  );
+}
+
+export function RouteBottomBar(props: RouteProps): ReactElement {
+  const { t } = useTranslation();
+  const { phase } = props.state;
+  return (
+    <BottomBar>
+      {phase === 'empty' && (
+        <Button
+          icon={faPlus}
+          label={t('route.actions.addStop')}
+          onPress={props.actions.addStops}
+        />
+      )}
+      {phase === 'planning' && <PlanningButtons {...props} />}
+      {phase === 'completed' && <CompletionButton {...props} />}
+    </BottomBar>
+  );
+}

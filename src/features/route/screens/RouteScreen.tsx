@@ -1,0 +1,109 @@
+import { type ReactElement, useCallback, useState } from 'react';
+import { JobFallbackScreen } from '../../../components/common/JobFallbackScreen';
+import type { Job } from '../../../domain/job/types';
+import { useJob } from '../../../hooks/useJob';
+import { useNavigationHandoff } from '../../../hooks/useNavigationHandoff';
+import { usePermissions } from '../../../hooks/usePermissions';
+import { useRoadLegs } from '../../../hooks/useRoadLegs';
+import { useSchedule } from '../../../hooks/useSchedule';
+import { useStopStatus } from '../../../hooks/useStopStatus';
+import type { MainScreenProps } from '../../../navigation/types';
+import { useAppStore } from '../../../services/ServicesContext';
+import { LeaveNowBanner } from '../components/LeaveNowBanner';
+import { RouteMenu } from '../components/RouteMenu';
+import { useDeparture } from '../hooks/useDeparture';
+import { usePositionTracker } from '../hooks/usePositionTracker';
+import { useRouteOptimization } from '../hooks/useRouteOptimization';
+import { useStopMenu } from '../hooks/useStopMenu';
+import { getRoutePhase } from '../routePhase';
+import type { RouteActions, RouteState } from '../types';
+import { RouteScreenView } from './RouteScreen.view';
+
+type RouteScreenProps = MainScreenProps<'Route'>;
+
+function LoadedRouteScreen({
+  job,
+  navigation,
+}: Pick<RouteScreenProps, 'navigation'> & { job: Job }): ReactElement {
+  const jobId = job.id;
+  const schedule = useSchedule(job);
+  const canEdit = usePermissions().canEdit && job.state !== 'archived';
+  const isOnline = useAppStore(appState => appState.isOnline);
+  const roadLegs = useRoadLegs(job);
+  const positionTracker = usePositionTracker();
+  const { hasStarted, canLeaveNow, ...departureActions } = useDeparture(job);
+  const { changeStopStatus, reasonSheet } = useStopStatus(jobId);
+  const { openStopMenu, stopMenuSheet } = useStopMenu(job, changeStopStatus);
+  const { navigationSheet, ...handoffActions } = useNavigationHandoff();
+  const { optimizeResult, optimizeDialogs, ...optimizeActions } =
+    useRouteOptimization(job, schedule);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  const state: RouteState = {
+    job,
+    schedule,
+    phase: getRoutePhase(job, hasStarted),
+    canEdit,
+    isOnline,
+    isLoadingRoadLegs: roadLegs.isLoading,
+    optimizeResult,
+  };
+  const actions: RouteActions = {
+    ...departureActions,
+    ...handoffActions,
+    ...optimizeActions,
+    changeStopStatus,
+    openStopMenu,
+    openStop: useCallback(
+      ({ id }) => navigation.navigate('StopDetail', { jobId, stopId: id }),
+      [navigation, jobId],
+    ),
+    goBack: () => navigation.goBack(),
+    openJobs: () => navigation.popToTop(),
+    openJobMenu: () => setIsMenuOpen(true),
+    openEditor: () =>
+      navigation.navigate('JobEditor', { jobId }, { pop: true }),
+    addStops: () => navigation.navigate('AddStops', { jobId }),
+    copyUnfinishedStops: () =>
+      navigation.navigate('CopyJob', { jobId, stops: 'unfinished' }),
+  };
+
+  return (
+    <>
+      <RouteScreenView
+        state={state}
+        actions={actions}
+        positionTracker={positionTracker}
+        banners={
+          canEdit &&
+          canLeaveNow && (
+            <LeaveNowBanner job={job} onLeaveNow={actions.leaveNow} />
+          )
+        }
+      />
+      <RouteMenu
+        state={state}
+        actions={actions}
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+      />
+      {stopMenuSheet}
+      {reasonSheet}
+      {navigationSheet}
+      {optimizeDialogs}
+    </>
+  );
+}
+
+export function RouteScreen({
+  route,
+  navigation,
+}: RouteScreenProps): ReactElement {
+  const query = useJob(route.params.jobId);
+  const job = query.data;
+  return job ? (
+    <LoadedRouteScreen key={job.id} job={job} navigation={navigation} />
+  ) : (
+    <JobFallbackScreen query={query} onBack={navigation.goBack} />
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Divider, Screen } from '../../../components/ui';
+import { RouteBottomBar } from '../components/RouteBottomBar';
+import { RouteMap } from '../components/RouteMap';
+import { RouteNotes } from '../components/RouteNotes';
+import { RouteSheet } from '../components/RouteSheet';
+import { RouteSummary } from '../components/RouteSummary';
+import { RouteTopBar } from '../components/RouteTopBar';
+import { useSheetLayout } from '../hooks/useSheetLayout';
+import type { PositionTracker, RouteProps } from '../types';
+import { styles } from './RouteScreen.styles';
+
+interface RouteScreenViewProps extends RouteProps {
+  positionTracker: PositionTracker;
+  /** Shown between the summary and the timeline. */
+  banners?: ReactNode;
+}
+
+export function RouteScreenView({
+  positionTracker,
+  banners,
+  ...routeProps
+}: RouteScreenViewProps): ReactElement {
+  const { state } = routeProps;
+  const hasRows = state.job.stops.length > 0;
+  const hasBottomBar = state.canEdit && state.phase !== 'driving';
+  const layout = useSheetLayout({ hasRows, hasBottomBar });
+
+  const header = (
+    <>
+      <View onLayout={layout.measureSummary} style={styles.summary}>
+        <RouteSummary {...routeProps} />
+      </View>
+      <View style={styles.banners}>
+        {hasRows && <Divider />}
+        {banners}
+      </View>
+    </>
+  );
+  return (
+    <Screen>
+      <View onLayout={layout.measureContainer} style={styles.container}>
+        <RouteMap
+          {...routeProps}
+          positionTracker={positionTracker}
+          sheetHeight={layout.mapInset}
+        />
+        <RouteTopBar {...routeProps} />
+        <RouteSheet
+          {...routeProps}
+          layout={layout}
+          header={header}
+          footer={
+            <RouteNotes state={state} positionTracker={positionTracker} />
+          }
+        />
+      </View>
+      {hasBottomBar && <RouteBottomBar {...routeProps} />}
+    </Screen>
+  );
+}
