@@ -46,6 +46,13 @@ class BoundingBox:
     def center(self) -> Point:
         return Point((self.south + self.north) / 2, (self.west + self.east) / 2)
 
+    @property
+    def radius_m(self) -> float:
+        """Half the longer side."""
+        center = self.center
+        side_midpoints = (Point(self.north, center.lng), Point(center.lat, self.east))
+        return max(compute_distance_m(center, midpoint) for midpoint in side_midpoints)
+
     def add_point(self, point: Point) -> None:
         self.south = min(self.south, point.lat)
         self.west = min(self.west, point.lng)

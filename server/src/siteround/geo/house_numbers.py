@@ -1,6 +1,7 @@
 """House numbers: "12 A" equals "12a", and "12-1" differs from "121"."""
 
 import re
+from functools import lru_cache
 from typing import NamedTuple
 
 from siteround.geo.normalization import normalize_text
@@ -28,6 +29,7 @@ class HouseNumber(NamedTuple):
         return range(self.base, self.base + (width if is_range else 0) + 1, 2)
 
 
+@lru_cache(maxsize=8192)
 def parse_house_number(text: str) -> HouseNumber:
     """`text` must contain a digit."""
     parts = SEPARATOR_BETWEEN_DIGITS.split(LEADING_ZEROS.sub("", normalize_text(text)))

@@ -5,6 +5,7 @@ import re
 from siteround.geo.models import LocalityLevel
 
 HANGUL = re.compile(r"[가-힣]")
+POSTCODE_LENGTH = 5
 
 PROVINCE_SHORT_NAMES = {
     "서울특별시": "서울",

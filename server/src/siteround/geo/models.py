@@ -74,6 +74,8 @@ class Location(Base):
     lng: Mapped[float]
     # In the Mercator projection, planar distance orders nearby points correctly.
     mercator_lat: Mapped[float]
+    # Half the length of a building or an estate; 0 for a point.
+    radius_m: Mapped[float]
     name: Mapped[str | None]
     street: Mapped[str | None]
     street_key: Mapped[str | None]

@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from functools import lru_cache
 
 from anyascii import anyascii
 
@@ -19,6 +20,8 @@ def normalize_text(text: str) -> str:
     return TRANSLITERATED_CHARACTERS.sub(lambda match: anyascii(match[0]), composed_text).lower()
 
 
+# An import repeats the same street and locality names in most rows.
+@lru_cache(maxsize=8192)
 def build_key(name: str) -> str:
     """Return the form for exact matching, which has no spaces or punctuation."""
     return NON_ALPHANUMERIC.sub("", normalize_text(name))[:MAX_KEY_LENGTH]

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from siteround.geo.geometry import BoundingBox, Point, compute_distance_m
 from siteround.geo.models import Locality, LocalityLevel, Location
 
-MAX_LINK_DISTANCE_M = 100
+MAX_GAP_M = 100
 LOCALITY_MARGIN_M = 500
 
 
@@ -32,15 +32,19 @@ class Cluster:
         return locality.bounds.contains_point(self.locations[0], LOCALITY_MARGIN_M)
 
 
+def are_adjacent(first: Location, second: Location) -> bool:
+    gap_m = compute_distance_m(first, second) - first.radius_m - second.radius_m
+    return gap_m <= MAX_GAP_M
+
+
 def build_clusters(locations: Iterable[Location]) -> list[Cluster]:
-    """Join rows that are within MAX_LINK_DISTANCE_M of each other, transitively."""
+    """Join adjacent rows, transitively."""
     clusters: list[Cluster] = []
     for location in locations:
         merged_locations = [location]
         distant_clusters = []
         for cluster in clusters:
-            distances_m = (compute_distance_m(location, row) for row in cluster.locations)
-            if any(distance_m <= MAX_LINK_DISTANCE_M for distance_m in distances_m):
+            if any(are_adjacent(location, row) for row in cluster.locations):
                 merged_locations += cluster.locations
             else:
                 distant_clusters.append(cluster)

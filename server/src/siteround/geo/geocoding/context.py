@@ -6,7 +6,12 @@ from typing import Literal
 from siteround.geo.geocoding.clusters import Cluster
 from siteround.geo.geocoding.phrases import is_postcode_key, split_phrases
 from siteround.geo.geocoding.query import Query
-from siteround.geo.korean import has_hangul, is_korean_locality_name
+from siteround.geo.korean import (
+    POSTCODE_LENGTH,
+    get_korean_level,
+    has_hangul,
+    is_korean_locality_name,
+)
 from siteround.geo.models import ADDRESS_LEVELS, Locality
 from siteround.geo.normalization import build_key, build_postal_area_key
 
@@ -35,9 +40,15 @@ def classify_phrase(
         if not levels:
             return "contradicting"
         return "neutral" if levels.isdisjoint(ADDRESS_LEVELS) else "confirming"
-    if is_korean_locality_name(key) or ("(" in token.separator and key.endswith("동")):
-        return "contradicting"
-    return "unknown"
+    return "contradicting" if is_korean_locality_name(key) else "unknown"
+
+
+def is_korean_locality_phrase(query: Query, phrase: range, localities: LocalitiesByKey) -> bool:
+    """The suffix 동 ends both a subdistrict and a building, such as 상가동."""
+    key = query.get_key(phrase)
+    if get_korean_level(key) == "subdistrict":
+        return key in localities or "(" in query.tokens[phrase.start].separator
+    return is_korean_locality_name(key) or (key.isdigit() and len(key) == POSTCODE_LENGTH)
 
 
 def check_context(
@@ -48,19 +59,22 @@ def check_context(
     site_keys |= {build_key(row.name) for row in cluster.locations if row.name} - localities.keys()
     known_keys = site_keys | localities.keys()
 
-    def classify_span(span: range) -> list[PhraseStatus]:
+    def classify_phrases(phrases: list[range]) -> list[PhraseStatus]:
         return [
             "neutral"
             if query.get_key(phrase) in site_keys
             else classify_phrase(query, phrase, cluster, localities)
-            for phrase in split_phrases(query, span, known_keys)
+            for phrase in phrases
         ]
 
-    before = classify_span(query.span[: address_span.start])
-    after = classify_span(query.span[address_span.stop :])
+    prefix = split_phrases(query, query.span[: address_span.start], known_keys)
+    suffix = split_phrases(query, query.span[address_span.stop :], known_keys)
     # Exception 1: a Korean address ends with free text, such as the building's name.
-    has_unknown_suffix = "unknown" in after and not has_hangul(query.get_key(address_span))
-    if has_unknown_suffix or "contradicting" in before + after:
+    if has_hangul(query.get_key(address_span)):
+        suffix = [span for span in suffix if is_korean_locality_phrase(query, span, localities)]
+
+    before, after = classify_phrases(prefix), classify_phrases(suffix)
+    if "unknown" in after or "contradicting" in before + after:
         return "locality_mismatch"
     if "unknown" not in before:
         return "consistent"

@@ -87,10 +87,12 @@ def suggest_names(
     """Return None when no street or place resembles the text."""
     near = find_locality_center(query, localities) or near
     patterns = [build_pattern(query, span) for span in list_name_spans(query, localities)]
+    # One character matches thousands of places, so ranking them is slow and tells little.
+    includes_places = len(query.get_key(query.span)) > 1
     for is_fuzzy in (False, True):
         for pattern in patterns:
             streets = search_streets(session, pattern, is_fuzzy)
-            places = search_places(session, pattern, is_fuzzy, near)
+            places = search_places(session, pattern, is_fuzzy, near) if includes_places else []
             if streets or places:
                 return build_name_result(session, streets, places, near)
     return None

@@ -59,11 +59,18 @@ def is_postcode(token: Token) -> bool:
     return token.text.isdigit() and len(token.text) >= (4 if token.starts_segment else 5)
 
 
+def list_street_starts(query: Query, span: range) -> list[int]:
+    """A street starts at a word, or inside the last Korean word, as in 강남구테헤란로."""
+    words = query.split_words(span)
+    last_compound_word = next((word for word in reversed(words) if len(word) > 1), range(0))
+    return sorted({*(word.start for word in words), *last_compound_word})
+
+
 def list_street_first_parses(query: Query, number_index: int) -> Iterator[AddressParse]:
     if number_index == 0 or is_postcode(query.tokens[number_index]):
         return
     number_spans = list_number_spans(query, number_index, precedes_street=False)
-    for start in query.split_segments(range(number_index))[-1]:
+    for start in list_street_starts(query, query.split_segments(range(number_index))[-1]):
         street_span = range(start, number_index)
         yield AddressParse(street_span, query.get_key(street_span), number_spans)
 

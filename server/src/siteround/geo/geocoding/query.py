@@ -20,7 +20,7 @@ TOKEN = re.compile(
         |(?P<syllable>[가-힣]))""",
     re.VERBOSE,
 )
-FLOOR_WORDS = "floor|fl|krs|kerros|van|vaning|etage|verdieping"
+FLOOR_WORDS = "floor|krs|kerros|vaning|etage|verdieping"
 FLAT_WORDS = "apartment|apt|flat|unit|suite|room|as|asunto|rappu|porras|bst|lgh"
 REPLACEMENTS = [
     # 역삼1동 is an administrative part of 역삼동.

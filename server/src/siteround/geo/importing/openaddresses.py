@@ -24,6 +24,8 @@ TAGS_BY_COLUMN = {
 
 def build_row_feature(row: dict[str, str]) -> Feature:
     tags = {tag: row[column] for column, tag in TAGS_BY_COLUMN.items() if row.get(column)}
+    if any("\x00" in value for value in tags.values()):
+        raise csv.Error("a field contains U+0000")
     try:
         coordinates = Coordinates.model_validate({"lat": row["LAT"], "lng": row["LON"]})
     except ValidationError:
@@ -43,5 +45,5 @@ def read_openaddresses_features(path: Path) -> Iterator[Feature]:
         except UnicodeDecodeError as error:
             raise RegionFileError(f"{path} is not encoded as UTF-8") from error
         except csv.Error as error:
-            message = f"{path} is not valid CSV after line {reader.line_num}: {error}"
+            message = f"{path} is not valid CSV near line {reader.line_num}: {error}"
             raise RegionFileError(message) from error

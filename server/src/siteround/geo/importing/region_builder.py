@@ -20,7 +20,7 @@ from siteround.geo.normalization import build_key, build_search_text
 type Row = tuple[object, ...]
 
 LOCATION_COLUMNS = (
-    *("id", "lat", "lng", "mercator_lat", "name", "street", "street_key"),
+    *("id", "lat", "lng", "mercator_lat", "radius_m", "name", "street", "street_key"),
     *("number", "number_key", "number_base", "locality_label"),
     *ADDRESS_LEVELS,
 )
@@ -126,6 +126,7 @@ class RegionBuilder:
             self._last_location_id,
             *point,
             project_latitude(point.lat),
+            feature.bounds.radius_m if feature.bounds else 0,
             name,
             street,
             street and build_key(street),

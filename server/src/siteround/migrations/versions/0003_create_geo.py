@@ -37,6 +37,7 @@ def upgrade() -> None:
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lng", sa.Double(), nullable=False),
         sa.Column("mercator_lat", sa.Double(), nullable=False),
+        sa.Column("radius_m", sa.Double(), nullable=False),
         sa.Column("name", sa.Text(), nullable=True),
         sa.Column("street", sa.Text(), nullable=True),
         sa.Column("street_key", sa.Text(), nullable=True),
