@@ -23,7 +23,7 @@ export function DateTimePicker({
   const selectedValue = parse(text, INPUT_FORMATS[mode], value);
   const colors = colorsByScheme[colorScheme];
   return (
-    <Dialog isOpen title={title} message="" onClose={onCancel}>
+    <Dialog isOpen title={title} onClose={onCancel}>
       <input
         type={mode}
         aria-label={title}
