@@ -8,6 +8,11 @@ const START_TIMEOUT_MS = 180_000;
 const STOP_TIMEOUT_MS = 3_000;
 const RETAINED_LINE_COUNT = 30;
 
+// Runs the command, and kills its process group when standard input ends. The
+// input is a pipe from this process, so no orphan remains even after a SIGKILL.
+const SUPERVISOR_SCRIPT =
+  'exec 3<&0; (read -r line <&3; kill -KILL -$$) & exec "$@"';
+
 export interface Command {
   name: string;
   command: string;
@@ -42,8 +47,6 @@ interface ProcessGroup {
   exitCode: Promise<number | null>;
 }
 
-const runningGroups = new Set<ProcessGroup>();
-
 function killGroup(group: ProcessGroup): void {
   try {
     process.kill(-Number(group.leader.pid), 'SIGKILL');
@@ -55,8 +58,6 @@ function killGroup(group: ProcessGroup): void {
   }
 }
 
-process.on('exit', () => runningGroups.forEach(killGroup));
-
 /** OSRM and Celery have child processes, so each command gets its own group. */
 async function spawnGroup({
   name,
@@ -65,10 +66,9 @@ async function spawnGroup({
   environment,
   onOutput,
 }: Command): Promise<ProcessGroup> {
-  const child = spawn(command, args, {
+  const child = spawn('sh', ['-c', SUPERVISOR_SCRIPT, name, command, ...args], {
     cwd: ROOT_DIRECTORY,
     env: { ...process.env, ...environment },
-    // Vite exits when its standard input ends, so the pipe stays open.
     stdio: 'pipe',
     detached: true,
   });
@@ -80,11 +80,9 @@ async function spawnGroup({
     hasExited: false,
     exitCode: once(child, 'close').then(([exitCode]) => {
       group.hasExited = true;
-      runningGroups.delete(group);
       return exitCode;
     }),
   };
-  runningGroups.add(group);
   child.once('exit', () => killGroup(group));
 
   for (const input of [child.stdout, child.stderr]) {

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { type Command, runCommand, type ServerCommand } from './childProcess';
-import { DATA_DIRECTORY } from './paths';
+import { DATA_DIRECTORY, DEMO_EXTRACT_PATH } from './paths';
 import { HOST, isPortOpen } from './ports';
 import type { StackConfig } from './stackConfig';
 
@@ -19,9 +19,11 @@ export function findTilesDirectory(extractPath: string): string | undefined {
     'tiles',
     path.basename(extractPath, '.osm.pbf'),
   );
+  const hasBuiltTiles =
+    extractPath !== DEMO_EXTRACT_PATH && existsSync(builtDirectory);
   return (
     process.env.MAP_TILES_DIRECTORY ||
-    (existsSync(builtDirectory) ? builtDirectory : undefined)
+    (hasBuiltTiles ? builtDirectory : undefined)
   );
 }
 
