@@ -14,6 +14,8 @@ from siteround.settings import Settings
 from tests.factories import Factory
 from tests.mailbox import Mailbox
 
+pytest_plugins = ["tests.phone_fixtures"]
+
 
 @pytest.fixture(scope="session")
 def database_url():
@@ -74,6 +76,11 @@ def factory(app, session):
 @pytest.fixture
 def admin(factory):
     return factory.create_admin(email="admin@example.com")
+
+
+@pytest.fixture
+def member(factory, admin):
+    return factory.create_member(admin.company, name="Aino", email="aino@example.com")
 
 
 @pytest.fixture

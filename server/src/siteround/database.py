@@ -27,7 +27,7 @@ class Base(DeclarativeBase):
 def create_database_engine(database_url: str) -> Engine:
     return create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
-        connect_args={"options": "-c timezone=UTC"},
+        connect_args={"options": "-c timezone=UTC", "connect_timeout": 5},
         pool_size=10,
         max_overflow=10,
         pool_pre_ping=True,

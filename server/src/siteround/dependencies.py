@@ -1,6 +1,6 @@
 """FastAPI dependencies that every domain package uses."""
 
-from collections.abc import Iterator
+from collections.abc import AsyncIterator, Iterator
 from typing import Annotated
 
 from fastapi import Depends
@@ -8,6 +8,7 @@ from fastapi.requests import HTTPConnection
 from sqlalchemy.orm import Session
 
 from siteround.settings import Settings
+from siteround.transactions import get_transaction_semaphore
 
 
 async def get_settings(connection: HTTPConnection) -> Settings:
@@ -15,7 +16,15 @@ async def get_settings(connection: HTTPConnection) -> Settings:
     return settings
 
 
-def open_request_transaction(connection: HTTPConnection) -> Iterator[Session]:
+async def acquire_transaction_semaphore() -> AsyncIterator[None]:
+    async with get_transaction_semaphore():
+        yield
+
+
+def open_request_transaction(
+    connection: HTTPConnection,
+    _: Annotated[None, Depends(acquire_transaction_semaphore, scope="function")],
+) -> Iterator[Session]:
     with connection.app.state.session_factory.begin() as session:
         yield session
 

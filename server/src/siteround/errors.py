@@ -7,6 +7,7 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from siteround.schemas import ApiModel
@@ -95,7 +96,8 @@ def register_error_handlers(app: FastAPI) -> None:
         return response
 
     @app.exception_handler(OperationalError)
-    async def render_database_error(_: Request, __: OperationalError) -> JSONResponse:
+    @app.exception_handler(PoolTimeoutError)
+    async def render_database_error(_: Request, __: Exception) -> JSONResponse:
         return build_error_response(
             ServiceUnavailableError.status, "database_unavailable", "The database is unavailable"
         )

@@ -12,7 +12,13 @@ from siteround.dependencies import DatabaseSession
 from siteround.errors import ServiceUnavailableError
 from siteround.settings import Settings
 
-TASK_PACKAGES = ["siteround.auth", "siteround.dispatch", "siteround.mail", "siteround.media"]
+TASK_PACKAGES = [
+    "siteround.auth",
+    "siteround.dispatch",
+    "siteround.mail",
+    "siteround.media",
+    "siteround.sync",
+]
 # Replaces a task's arguments, which can hold codes and tokens, in the worker's log.
 REDACTED_ARGUMENTS = "{...}"
 
@@ -28,7 +34,11 @@ def create_celery(settings: Settings) -> Celery:
             "purge-deleted-media": {
                 "task": "siteround.media.tasks.purge_deleted_media",
                 "schedule": timedelta(hours=1),
-            }
+            },
+            "purge-expired-records": {
+                "task": "siteround.sync.tasks.purge_expired_records",
+                "schedule": timedelta(days=1),
+            },
         },
     )
     celery.autodiscover_tasks(TASK_PACKAGES)

@@ -10,11 +10,6 @@ from tests.responses import get_error
 
 
 @pytest.fixture
-def member(factory, admin):
-    return factory.create_member(admin.company, name="Aino", email="aino@example.com")
-
-
-@pytest.fixture
 def second_admin(factory, admin):
     return factory.create_admin(admin.company)
 

@@ -7,11 +7,6 @@ from tests.devices.requests import post_link
 from tests.responses import get_error
 
 
-@pytest.fixture
-def member(factory, admin):
-    return factory.create_member(admin.company, name="Aino", email="aino@example.com")
-
-
 def post_link_code(admin_client, member, send_mail=False):
     body = {"memberId": str(member.id), "sendMail": send_mail}
     return admin_client.post("/admin/link-codes", json=body)

@@ -2,11 +2,10 @@ from http import HTTPStatus
 
 from fastapi import APIRouter, Depends, Response
 
-from siteround.auth import member_tokens, service
+from siteround.auth import service
 from siteround.auth.cookies import delete_session_cookie, set_session_cookie
 from siteround.auth.csrf import verify_csrf_header
 from siteround.auth.dependencies import AUTH_ERRORS, CurrentAdmin, SessionCookie
-from siteround.auth.models import AdminSession
 from siteround.auth.rate_limit import RequestRateLimiter
 from siteround.auth.schemas import (
     AdminProfile,
@@ -80,7 +79,7 @@ def get_admin_profile(admin: CurrentAdmin) -> AdminProfile:
 
 @router.delete("/session", status_code=HTTPStatus.NO_CONTENT)
 def sign_out(
-    token: SessionCookie, response: Response, session: DatabaseSession, _: CurrentAdmin
+    token: SessionCookie, response: Response, session: DatabaseSession, admin: CurrentAdmin
 ) -> None:
-    member_tokens.delete_token(session, AdminSession, token)
+    service.end_admin_session(session, admin, token)
     delete_session_cookie(response)

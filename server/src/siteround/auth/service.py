@@ -14,6 +14,7 @@ from siteround.auth.models import AdminSession, PasswordToken
 from siteround.auth.schemas import AdminProfile
 from siteround.companies.models import IS_ACTIVE_ADMIN, Member
 from siteround.errors import BadRequestError, ConflictError, UnauthorizedError
+from siteround.events.service import publish_company_change
 from siteround.mail.dependencies import Mailer
 from siteround.mail.schemas import Language, Mail
 from siteround.mail.service import render_mail
@@ -48,6 +49,12 @@ def create_admin_session(session: Session, admin: Member) -> str:
     return member_tokens.create_token(session, AdminSession, admin, SESSION_LIFETIME)
 
 
+def end_admin_session(session: Session, admin: Member, token: str) -> None:
+    member_tokens.delete_token(session, AdminSession, token)
+    # Open WebSockets authenticate again on a company event.
+    publish_company_change(session, admin.company_id)
+
+
 def build_admin_profile(admin: Member) -> AdminProfile:
     return AdminProfile(
         member_id=admin.id, name=admin.name, email=admin.email, company_name=admin.company.name
@@ -75,6 +82,7 @@ def redeem_password_token(session: Session, token: str, password: str) -> Member
         raise InvalidPasswordTokenError
     set_password(session, admin, password)
     record_audit_event(session, admin.company_id, admin, "password_set", admin.name)
+    publish_company_change(session, admin.company_id)
     return admin
 
 

@@ -37,10 +37,10 @@ class Company(Base):
     def contract_state(self) -> ContractState:
         if self.is_suspended:
             return "suspended"
-        time_since_end = datetime.now(UTC).date() - self.contract_end_date
-        if time_since_end <= timedelta(0):
+        today = datetime.now(UTC).date()
+        if today <= self.contract_end_date:
             return "active"
-        return "grace" if time_since_end <= GRACE_PERIOD else "expired"
+        return "grace" if today <= self.grace_end_date else "expired"
 
     @property
     def has_valid_contract(self) -> bool:
