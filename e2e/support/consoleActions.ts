@@ -10,7 +10,7 @@ export function getDialogButton(page: Page, name: string) {
 }
 
 export function getAccountButton(page: Page) {
-  return page.getByRole('button', { name: 'Account:' });
+  return page.getByRole('button', { name: 'Account menu' });
 }
 
 export async function selectAccountMenuItem(page: Page, name: string) {

@@ -48,6 +48,12 @@
   }
 }
 
+@media (width > 68em) {
+  .table {
+    font-size: var(--mantine-font-size-md);
+  }
+}
+
 .actionCell {
   width: 1px;
   text-align: right;

@@ -25,7 +25,9 @@ export function EmptyState({
         <IconTile icon={icon} tone={tone} size={64} />
         <Stack gap="xs">
           <Title order={2}>{title}</Title>
-          <Text c="dimmed">{message}</Text>
+          <Text c="dimmed" style={{ textWrap: 'balance' }}>
+            {message}
+          </Text>
         </Stack>
         {action}
       </Stack>

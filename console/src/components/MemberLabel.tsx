@@ -1,5 +1,5 @@
 import { Avatar } from '@mantine/core';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import type { Tone } from '../../../src/theme/tokens';
 import { ItemLabel } from './ItemLabel';
 
@@ -7,7 +7,7 @@ const AVATAR_TONES: Tone[] = ['primary', 'success', 'warning', 'shared'];
 
 interface MemberLabelProps {
   name: string;
-  caption?: ReactNode;
+  caption?: string | null;
 }
 
 export function MemberLabel({ name, caption }: MemberLabelProps): ReactElement {
@@ -15,7 +15,13 @@ export function MemberLabel({ name, caption }: MemberLabelProps): ReactElement {
     <ItemLabel
       leading={<MemberAvatar name={name} />}
       title={name}
-      caption={caption}
+      caption={
+        caption && (
+          <Text inherit lineClamp={1} title={caption}>
+            {caption}
+          </Text>
+        )
+      }
     />
   );
 }

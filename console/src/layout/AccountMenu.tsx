@@ -1,7 +1,7 @@
 import { faArrowRightFromBracket } from '@fortawesome/free-solid-svg-icons/faArrowRightFromBracket';
 import { faEllipsisVertical } from '@fortawesome/free-solid-svg-icons/faEllipsisVertical';
 import { FontAwesomeIcon } from '@fortawesome/react-fontawesome';
-import { Menu, Text, UnstyledButton } from '@mantine/core';
+import { Menu, Text, UnstyledButton, VisuallyHidden } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type AdminProfile, useSignOut } from '../api/session';
@@ -17,10 +17,8 @@ export function AccountMenu({ admin }: { admin: AdminProfile }): ReactElement {
   return (
     <Menu position="top-start" width={224}>
       <Menu.Target>
-        <UnstyledButton
-          className={classes.account}
-          aria-label={t('shell.account', { name: admin.name })}
-        >
+        <UnstyledButton className={classes.account}>
+          <VisuallyHidden>{t('shell.account')}</VisuallyHidden>
           <MemberAvatar name={admin.name} />
           <div className={classes.details}>
             <Text fw={600} lh="xs" truncate>

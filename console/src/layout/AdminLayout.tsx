@@ -1,5 +1,6 @@
-import { Container } from '@mantine/core';
+import { Center, Container, Loader } from '@mantine/core';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Navigate, Outlet, ScrollRestoration, useLocation } from 'react-router';
 import { useSession } from '../api/session';
 import { QueryFallback } from '../components/QueryContent';
@@ -9,6 +10,7 @@ import { Sidebar } from './Sidebar';
 
 /** The frame of every page that requires a signed-in admin. */
 export function AdminLayout(): ReactElement {
+  const { t } = useTranslation();
   const sessionQuery = useSession();
   const { pathname, search } = useLocation();
   const admin = sessionQuery.data;
@@ -16,7 +18,13 @@ export function AdminLayout(): ReactElement {
   if (admin === undefined) {
     return (
       <Container component="main" size="xs" pt="20vh">
-        <QueryFallback query={sessionQuery} />
+        {sessionQuery.error ? (
+          <QueryFallback query={sessionQuery} />
+        ) : (
+          <Center pt="20vh">
+            <Loader role="status" aria-label={t('common.loading')} />
+          </Center>
+        )}
       </Container>
     );
   }

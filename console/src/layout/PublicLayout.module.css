@@ -33,6 +33,6 @@
 
 @media (max-width: 56em) {
   .layout {
-    grid-template: 1fr 30dvh / minmax(0, 1fr);
+    grid-template: 1fr min(50vw, 40dvh) / minmax(0, 1fr);
   }
 }

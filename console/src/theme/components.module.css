@@ -14,6 +14,7 @@
 }
 
 .option {
+  min-height: 40px;
   border-radius: 8px;
   font-size: var(--mantine-font-size-md);
 }

@@ -5,7 +5,7 @@ export const linkCodes = {
   search: 'Search by member',
   status: 'Status',
   statuses: {
-    active: 'Not used yet',
+    active: 'Active',
     used: 'Used',
     expired: 'Expired',
     revoked: 'Revoked',

@@ -2,7 +2,7 @@ export const shell = {
   navigation: {
     administration: 'Administration',
   },
-  account: 'Account: {{name}}',
+  account: 'Account menu',
   preferences: 'Language and appearance',
   appearance: 'Appearance',
   colorSchemes: {

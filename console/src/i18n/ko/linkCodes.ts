@@ -8,7 +8,7 @@ export const linkCodes: KoreanStrings<typeof english> = {
   search: '구성원으로 검색',
   status: '상태',
   statuses: {
-    active: '사용 전',
+    active: '사용 가능',
     used: '사용됨',
     expired: '만료됨',
     revoked: '폐기됨',

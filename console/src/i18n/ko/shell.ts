@@ -5,7 +5,7 @@ export const shell: KoreanStrings<typeof english> = {
   navigation: {
     administration: '관리',
   },
-  account: '계정: {{name}}',
+  account: '계정 메뉴',
   preferences: '언어 및 화면 모드',
   appearance: '화면 모드',
   colorSchemes: {

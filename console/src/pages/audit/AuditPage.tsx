@@ -23,7 +23,7 @@ export function AuditPage(): ReactElement {
     {
       header: t('audit.actor'),
       renderCell: ({ actorName }) => (
-        <Text miw={120} maw={200} c={actorName ? undefined : 'dimmed'}>
+        <Text inherit miw={120} maw={200} c={actorName ? undefined : 'dimmed'}>
           {actorName ?? t('audit.operator')}
         </Text>
       ),

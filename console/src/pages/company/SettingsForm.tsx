@@ -98,7 +98,7 @@ export function SettingsForm({
                 <NumberInput
                   {...field}
                   id={name}
-                  w={140}
+                  w={160}
                   hideControls
                   allowNegative={false}
                   allowedDecimalSeparators={['.', ',']}

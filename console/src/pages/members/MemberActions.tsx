@@ -4,7 +4,7 @@ import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { FontAwesomeIcon } from '@fortawesome/react-fontawesome';
 import { ActionIcon, Button, Group, Menu } from '@mantine/core';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Member, useResendInvitation } from '../../api/members';
 import { useToast } from '../../hooks/useToast';
@@ -26,7 +26,16 @@ export function MemberActions({
   const { t } = useTranslation();
   const toast = useToast();
   const invitation = useResendInvitation(member.id);
+  const [pendingType, setPendingType] = useState<MemberAction['type']>();
   const { name, email } = member;
+
+  // A closing menu focuses its button, so a dialog must open after that.
+  function startPendingAction(): void {
+    if (pendingType) {
+      onAction({ type: pendingType, member });
+      setPendingType(undefined);
+    }
+  }
 
   function resendInvitation(): void {
     invitation.mutate(undefined, {
@@ -47,7 +56,11 @@ export function MemberActions({
       >
         {t('members.linkCode')}
       </Button>
-      <Menu position="bottom-end" width={200}>
+      <Menu
+        position="bottom-end"
+        width={208}
+        onExitTransitionEnd={startPendingAction}
+      >
         <Menu.Target>
           <ActionIcon
             variant="subtle"
@@ -61,7 +74,7 @@ export function MemberActions({
         <Menu.Dropdown>
           <Menu.Item
             leftSection={<FontAwesomeIcon icon={faPen} size="sm" />}
-            onClick={() => onAction({ type: 'edit', member })}
+            onClick={() => setPendingType('edit')}
           >
             {t('common.edit')}
           </Menu.Item>
@@ -74,9 +87,9 @@ export function MemberActions({
             </Menu.Item>
           )}
           <Menu.Item
-            color="error"
+            c="error"
             leftSection={<FontAwesomeIcon icon={faTrash} size="sm" />}
-            onClick={() => onAction({ type: 'remove', member })}
+            onClick={() => setPendingType('remove')}
           >
             {t('members.remove.action')}
           </Menu.Item>

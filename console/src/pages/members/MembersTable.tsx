@@ -47,7 +47,9 @@ export function MembersTable({
         lastContactAt ? (
           <Timestamp instant={lastContactAt} />
         ) : (
-          <Text c="dimmed">{t('members.noContact')}</Text>
+          <Text inherit c="dimmed">
+            {t('members.noContact')}
+          </Text>
         ),
     },
     {
