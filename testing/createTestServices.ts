@@ -1,4 +1,5 @@
-import { AxiosError } from 'axios';
+import { type AxiosAdapter, AxiosError } from 'axios';
+import { ApiError } from '../src/api/client';
 import type { Company, Member, Session } from '../src/domain/company/types';
 import type { Platform } from '../src/platform/types';
 import { createServices, type Services } from '../src/services/createServices';
@@ -6,7 +7,10 @@ import type { AppState } from '../src/store/appStore';
 import { buildCompany, buildSession } from './builders';
 import { type StoredJobs, storeJobs } from './storeJobs';
 
-/** Maps "POST /geocode" to a function from request body to response body. */
+/**
+ * Maps "POST /geocode" to a function from request body to response body. A
+ * thrown `ApiError` with a status becomes an error response.
+ */
 export type ApiHandlers = Record<string, (body: never) => unknown>;
 
 export interface TestServicesOptions extends StoredJobs {
@@ -16,6 +20,31 @@ export interface TestServicesOptions extends StoredJobs {
   appState?: Partial<AppState>;
   /** A request without a handler fails as a network error. */
   apiHandlers?: ApiHandlers;
+}
+
+function createAdapter(apiHandlers: ApiHandlers): AxiosAdapter {
+  return async config => {
+    const handleRequest =
+      apiHandlers[`${config.method?.toUpperCase()} ${config.url}`];
+    if (!handleRequest) {
+      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+    }
+    const response = { status: 200, statusText: '', headers: {}, config };
+    try {
+      const body = JSON.parse(config.data ?? 'null') as never;
+      return { ...response, data: await handleRequest(body) };
+    } catch (error) {
+      if (!(error instanceof ApiError) || error.status === null) {
+        throw error;
+      }
+      const { code, message, status } = error;
+      throw new AxiosError(message, AxiosError.ERR_BAD_RESPONSE, config, null, {
+        ...response,
+        status,
+        data: { code, message },
+      });
+    }
+  };
 }
 
 /** Returns real services for a linked member, which never use the network. */
@@ -31,17 +60,7 @@ export async function createTestServices(
   } = options;
   const services = await createServices(platform, 'http://api.invalid');
 
-  services.api.defaults.adapter = async config => {
-    const handleRequest =
-      apiHandlers[`${config.method?.toUpperCase()} ${config.url}`];
-    if (!handleRequest) {
-      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
-    }
-    const data = await handleRequest(
-      JSON.parse(config.data ?? 'null') as never,
-    );
-    return { data, status: 200, statusText: 'OK', headers: {}, config };
-  };
+  services.api.defaults.adapter = createAdapter(apiHandlers);
   // Garbage-collection timers would keep the Jest process running.
   services.queryClient.setQueryDefaults([], { gcTime: Infinity });
 

@@ -21,15 +21,16 @@ export function getErrorCode(error: unknown): string {
 /** Runs one attempt at a time, and retries a failure with backoff. */
 export class RetryingTask {
   isRunning = false;
+  /** Resolves when `isRunning` turns false. */
+  completion = Promise.resolve();
   failure: SyncFailure | null = null;
 
   private failureCount = 0;
   private isRunRequested = false;
   private shouldSkipBackoff = false;
-  private completion = Promise.resolve();
   private abortController = new AbortController();
-  private retry: { timer: ReturnType<typeof setTimeout>; dueAt: Date } | null =
-    null;
+  private retryAt: Date | null = null;
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly options: RetryingTaskOptions) {}
 
@@ -42,8 +43,13 @@ export class RetryingTask {
     return this.completion;
   }
 
-  runWithoutBackoff(): Promise<void> {
+  /** Makes the next attempt a retry, whenever it starts. */
+  skipBackoff(): void {
     this.shouldSkipBackoff = true;
+  }
+
+  runWithoutBackoff(): Promise<void> {
+    this.skipBackoff();
     return this.requestRun();
   }
 
@@ -74,7 +80,7 @@ export class RetryingTask {
       this.cancelRetry();
     }
     const { signal } = this.abortController;
-    const isBackingOff = this.retry !== null;
+    const isBackingOff = this.retryAt !== null;
     try {
       await this.options.execute({
         signal,
@@ -96,27 +102,26 @@ export class RetryingTask {
 
   private getNextTryAt(): Date {
     const delayMs = getRetryDelayMs(this.failureCount + 1);
-    return this.retry?.dueAt ?? new Date(Date.now() + delayMs);
+    return this.retryAt ?? new Date(Date.now() + delayMs);
   }
 
-  /** A timer, unlike a comparison with `dueAt`, survives a change of the clock. */
+  /** Only the timer ends a backoff, so a change of the clock has no effect. */
   private scheduleRetry(): void {
-    if (this.retry || !this.options.canScheduleRetry()) {
+    if (this.retryAt) {
       return;
     }
-    const dueAt = this.getNextTryAt();
+    this.retryAt = this.getNextTryAt();
     this.failureCount++;
-    const timer = setTimeout(
-      () => this.runWithoutBackoff(),
-      getRetryDelayMs(this.failureCount),
-    );
-    this.retry = { timer, dueAt };
+    if (this.options.canScheduleRetry()) {
+      this.retryTimer = setTimeout(
+        () => this.runWithoutBackoff(),
+        getRetryDelayMs(this.failureCount),
+      );
+    }
   }
 
   private cancelRetry(): void {
-    if (this.retry) {
-      clearTimeout(this.retry.timer);
-      this.retry = null;
-    }
+    clearTimeout(this.retryTimer);
+    this.retryAt = null;
   }
 }

@@ -50,12 +50,12 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
     }
     await account.runWithoutBackoff();
     if (generation === initialGeneration) {
-      await push.runWithoutBackoff();
-    }
-    if (generation === initialGeneration) {
-      void upload.runWithoutBackoff();
+      // The push starts the pull and the uploads when it ends.
       puller.invalidateIndex();
-      await pull.runWithoutBackoff();
+      pull.skipBackoff();
+      upload.skipBackoff();
+      await push.runWithoutBackoff();
+      await pull.completion;
     }
     const state = store.getState();
     return (
