@@ -1,26 +1,12 @@
-import { Platform } from 'react-native';
-import { copyFile } from 'react-native-fs';
 import Share from 'react-native-share';
 import type { ShareSheet } from '../documents';
-import { files, writeTemporaryFile } from './files';
-import { getAbsolutePath, getFileName } from './paths';
+import { files } from './files';
 
-/**
- * An Android app can read the file after the sheet has closed and the caller
- * has deleted it. The copy lasts until TEMPORARY_DIRECTORY is emptied.
- */
-function copyForReceiver(path: string): Promise<string> {
-  return writeTemporaryFile(`/${getFileName(path)}`, absolutePath =>
-    copyFile(getAbsolutePath(path), absolutePath),
-  );
-}
-
+/** Android's FileProvider exposes only the files in TEMPORARY_DIRECTORY. */
 export const shareSheet: ShareSheet = {
   async shareFile(path, mimeType) {
-    const sharedPath =
-      Platform.OS === 'android' ? await copyForReceiver(path) : path;
     const { success } = await Share.open({
-      url: files.getUri(sharedPath),
+      url: files.getUri(path),
       type: mimeType,
       failOnCancel: false,
     });
