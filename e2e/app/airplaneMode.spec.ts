@@ -58,3 +58,18 @@ for (const [isAirplaneMode, expectedEvent] of [
     expect(firstEvent).toBe(expectedEvent);
   });
 }
+
+test('airplane mode closes the open event socket', async ({
+  createPhone,
+  company,
+}) => {
+  const phone = await createPhone();
+  const [socket] = await Promise.all([
+    phone.waitForEventSocket(),
+    phone.launchApp({ linkCode: company.member.linkCode }),
+  ]);
+
+  await phone.setSwitches({ isAirplaneMode: true });
+
+  await expect.poll(() => socket.isClosed()).toBe(true);
+});

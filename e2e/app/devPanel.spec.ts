@@ -96,10 +96,7 @@ test('a change in the panel reaches a linked phone as an event', async ({
 }) => {
   const phone = await createPhone();
   const [socket] = await Promise.all([
-    phone.page.waitForEvent('websocket').then(async openedSocket => {
-      await openedSocket.waitForEvent('framereceived');
-      return openedSocket;
-    }),
+    phone.waitForEventSocket(),
     phone.launchApp({ linkCode: 'MEMBER22' }),
   ]);
   const panel = await phone.page.context().newPage();

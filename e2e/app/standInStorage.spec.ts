@@ -3,7 +3,7 @@ import { test as base, expect } from '../support/fixtures';
 
 // An unlinked phone does not sync, so only the test writes to its storage.
 const test = base.extend({
-  phone: async ({ createPhone }, use) => use(await createPhone()),
+  phone: async ({ createPhone }, provide) => provide(await createPhone()),
 });
 
 test('a committed batch survives a relaunch', async ({ phone }) => {

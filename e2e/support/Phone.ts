@@ -31,6 +31,13 @@ export class Phone {
       .waitFor({ state: 'attached' });
   }
 
+  /** Resolves when the app's next socket has subscribed to change events. */
+  async waitForEventSocket() {
+    const socket = await this.page.waitForEvent('websocket');
+    await socket.waitForEvent('framereceived');
+    return socket;
+  }
+
   async setSwitches(changes: Partial<Switches>) {
     await this.page.evaluate(
       ([key, newState]) => {

@@ -45,28 +45,28 @@ interface Fixtures {
 export const test = base.extend<Fixtures>({
   stack: JSON.parse(process.env.E2E_STACK ?? 'null'),
 
-  baseURL: ({ stack: { urls } }, use, { project }) =>
-    use(
+  baseURL: ({ stack: { urls } }, provide, { project }) =>
+    provide(
       { api: urls.api, app: urls.preview, console: urls.console }[project.name],
     ),
 
   // The API limits failed attempts per client address, and trusts this header
   // from a loopback proxy. Each test gets an address from the reserved test range.
-  extraHTTPHeaders: ({ extraHTTPHeaders }, use) =>
-    use({
+  extraHTTPHeaders: ({ extraHTTPHeaders }, provide) =>
+    provide({
       ...extraHTTPHeaders,
       'X-Forwarded-For': `198.18.${randomInt(256)}.${randomInt(256)}`,
     }),
 
-  createCompany: ({ stack }, use) =>
-    use(options => createTestCompany(stack.urls.panel, options)),
+  createCompany: ({ stack }, provide) =>
+    provide(options => createTestCompany(stack.urls.panel, options)),
 
-  company: async ({ createCompany }, use) => use(await createCompany()),
+  company: async ({ createCompany }, provide) => provide(await createCompany()),
 
-  async createPhone({ browser, stack }, use) {
+  async createPhone({ browser, stack }, provide) {
     const contexts: BrowserContext[] = [];
     const uncaughtErrors: Error[] = [];
-    await use(async (member, options) => {
+    await provide(async (member, options) => {
       const context = await browser.newContext({
         baseURL: stack.urls.preview,
         viewport: PHONE_VIEWPORT,
@@ -82,10 +82,10 @@ export const test = base.extend<Fixtures>({
     expect(uncaughtErrors, 'uncaught errors in the app').toEqual([]);
   },
 
-  phone: async ({ createPhone, company }, use) =>
-    use(await createPhone(company.member)),
+  phone: async ({ createPhone, company }, provide) =>
+    provide(await createPhone(company.member)),
 
-  async consolePage({ page, stack, company }, use) {
+  async consolePage({ page, stack, company }, provide) {
     const { email, password } = company.admin;
     await page.request.post(`${stack.urls.api}/admin/session`, {
       data: { email, password },
@@ -93,13 +93,13 @@ export const test = base.extend<Fixtures>({
       failOnStatusCode: true,
     });
     await page.goto(stack.urls.console);
-    await use(page);
+    await provide(page);
   },
 
-  mailbox: ({ stack }, use) => use(createMailbox(stack.mailDirectory)),
+  mailbox: ({ stack }, provide) => provide(createMailbox(stack.mailDirectory)),
 
-  runCli: ({ stack }, use) =>
-    use(async (...args) => {
+  runCli: ({ stack }, provide) =>
+    provide(async (...args) => {
       const env = { ...process.env, ...stack.environment };
       const { stdout } = await promisify(execFile)(CLI_PATH, args, { env });
       return JSON.parse(stdout);
