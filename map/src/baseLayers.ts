@@ -4,6 +4,7 @@ import type {
   SymbolLayerSpecification,
 } from 'maplibre-gl';
 import type { Colors } from '../../src/theme/tokens';
+import { STREET_ZOOM } from './camera';
 
 /** From this zoom the world outline's coast is too coarse, so all is land. */
 export const WORLD_MAX_ZOOM = 10;
@@ -120,8 +121,17 @@ function buildLabelLayers(colors: Colors): SymbolLayerSpecification[] {
         ...layout,
         'symbol-placement': 'line',
         'symbol-spacing': 400,
+        'text-max-angle': 25,
         'text-size': 12,
-        'text-padding': 12,
+        'text-padding': 6,
+        // At street zoom a name moves beside the route line, and stays visible.
+        'text-offset': [
+          'step',
+          ['zoom'],
+          ['literal', [0, 0]],
+          STREET_ZOOM,
+          ['literal', [0, -1]],
+        ],
       },
       paint,
     },
@@ -130,7 +140,7 @@ function buildLabelLayers(colors: Colors): SymbolLayerSpecification[] {
       type: 'symbol',
       source: 'region',
       'source-layer': 'locality',
-      maxzoom: 14,
+      maxzoom: 13,
       layout: {
         ...layout,
         'symbol-sort-key': ['get', 'rank'],

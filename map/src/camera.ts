@@ -15,7 +15,9 @@ export const STREET_ZOOM = 16;
 export const CONTROLS_HEIGHT = 60;
 
 const INTERACTIVE_MARGINS = { top: 42, side: 32, bottom: CONTROLS_HEIGHT + 6 };
-const PREVIEW_MARGINS = { top: 18, side: 20, bottom: 24 };
+const PREVIEW_MARGINS = { top: 20, side: 36, bottom: 32 };
+/** A preview is wide and short, so a whole route would be illegible in it. */
+const PREVIEW_FRACTION = 0.3;
 /** MapLibre refuses a fit whose padding leaves no space. */
 const MAX_PADDING_FRACTION = 0.9;
 
@@ -26,6 +28,21 @@ export interface Camera {
   setCenter(center: Coordinates, zoom?: number): void;
 }
 
+/** Crops `bounds` to a band of latitudes around the current or first stop. */
+function cropForPreview(bounds: LngLatBounds, { routes }: MapScene) {
+  const { pins, start } = routes[0];
+  const focus = pins.find(pin => pin.status === 'current') ?? pins[0] ?? start;
+  const height = (bounds.getNorth() - bounds.getSouth()) * PREVIEW_FRACTION;
+  const south = Math.max(
+    bounds.getSouth(),
+    Math.min(focus.lat - height / 2, bounds.getNorth() - height),
+  );
+  return new LngLatBounds(
+    [bounds.getWest(), south],
+    [bounds.getEast(), south + height],
+  );
+}
+
 function computeBounds(scene: MapScene, features: RouteFeature[]) {
   const bounds = new LngLatBounds();
   scene.routes.forEach(({ start }) => bounds.extend(start));
@@ -34,7 +51,9 @@ function computeBounds(scene: MapScene, features: RouteFeature[]) {
       geometry.type === 'Point' ? [geometry.coordinates] : geometry.coordinates;
     positions.forEach(([lng, lat]) => bounds.extend([lng, lat]));
   }
-  return bounds;
+  return scene.mode === 'preview' && !bounds.isEmpty()
+    ? cropForPreview(bounds, scene)
+    : bounds;
 }
 
 function computePadding({ mode, insets }: MapScene): PaddingOptions {

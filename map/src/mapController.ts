@@ -2,7 +2,6 @@ import {
   type GeoJSONSource,
   LngLatBounds,
   type Map as MapLibreMap,
-  type MapMouseEvent,
   type Marker,
 } from 'maplibre-gl';
 import type { MapCommand, MapScene } from '../../src/domain/map/protocol';
@@ -14,10 +13,6 @@ import { postEvent } from './hostBridge';
 import { createPositionMarker, createTerminalMarkers } from './markers';
 import { createPinOverlay } from './pinOverlay';
 import { buildRouteFeatures } from './routeFeatures';
-import { STOP_POINT_LAYER_ID } from './routeLayers';
-
-const TAP_RADIUS_PX = 20;
-const TAP_ZOOM_STEP = 2;
 
 export interface MapController {
   handleCommand(command: MapCommand): void;
@@ -29,17 +24,6 @@ function postCenter(map: MapLibreMap): void {
     type: 'centerChange',
     center: { lat: Number(lat.toFixed(6)), lng: Number(lng.toFixed(6)) },
   });
-}
-
-function isNearStopPoint({ target, point: { x, y } }: MapMouseEvent): boolean {
-  const features = target.queryRenderedFeatures(
-    [
-      [x - TAP_RADIUS_PX, y - TAP_RADIUS_PX],
-      [x + TAP_RADIUS_PX, y + TAP_RADIUS_PX],
-    ],
-    { layers: [STOP_POINT_LAYER_ID] },
-  );
-  return features.length > 0;
 }
 
 function updateRegionNotice(map: MapLibreMap, { labels }: MapScene): void {
@@ -55,7 +39,7 @@ export function createMapController(
   initialScene: MapScene,
 ): MapController {
   const camera = createCamera(map, initialScene);
-  const pinOverlay = createPinOverlay(map, initialScene);
+  const pinOverlay = createPinOverlay(map, camera, initialScene);
   const positionMarker = createPositionMarker(initialScene);
   let terminalMarkers: Marker[] = [];
   let scene = initialScene;
@@ -86,13 +70,6 @@ export function createMapController(
     postCenter(map);
     map.on('moveend', () => postCenter(map));
     map.on('click', ({ lngLat }) => camera.setCenter(lngLat, map.getZoom()));
-  } else {
-    // Zooming in makes space for the number of a stop that shows as a point.
-    map.on('click', event => {
-      if (isNearStopPoint(event)) {
-        camera.setCenter(event.lngLat, map.getZoom() + TAP_ZOOM_STEP);
-      }
-    });
   }
 
   return {

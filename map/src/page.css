@@ -32,6 +32,7 @@ body,
   position: fixed;
   left: 12px;
   margin: 0;
+  border-radius: 6px;
   color: var(--onSurfaceVariant);
   pointer-events: none;
 }
@@ -39,15 +40,13 @@ body,
 #attribution {
   bottom: calc(var(--insetBottom, 0px) + 3px);
   font-size: 10px;
-  text-shadow:
-    0 0 2px var(--mapLand),
-    0 0 4px var(--mapLand);
+  padding: 0 4px;
+  background: var(--mapLand);
 }
 
 #region-notice {
   bottom: calc(var(--insetBottom, 0px) + 24px);
   padding: 4px 8px;
-  border-radius: 6px;
   background: var(--surface);
 }
 

@@ -7,7 +7,7 @@ import { DOT_SIZE, type PinPlacement, type ScreenPoint } from './pinLayout';
 
 type Labels = MapScene['labels'];
 
-export const CHIP_FONT = '600 13px Pretendard';
+const CHIP_FONT = '600 13px Pretendard';
 const SVG_NAMESPACE = 'http://www.w3.org/2000/svg';
 const DIGIT_WIDTH = 8;
 /** The chip's horizontal padding plus the gap after its dot. */

@@ -3,7 +3,7 @@ import RBush, { type BBox } from 'rbush';
 // Every length is in CSS pixels, and matches the sizes in pins.css.
 
 export const DOT_SIZE = 26;
-export const CHIP_HEIGHT = 32;
+const CHIP_HEIGHT = 32;
 /** The distance between a chip and its anchor, which the tail spans. */
 const TAIL_LENGTH = 9;
 /** The minimum distance from the tail to either end of its chip. */

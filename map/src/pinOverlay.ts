@@ -1,7 +1,7 @@
-import type { Map as MapLibreMap } from 'maplibre-gl';
+import type { Map as MapLibreMap, MapMouseEvent } from 'maplibre-gl';
 import type { MapPin, MapRoute, MapScene } from '../../src/domain/map/protocol';
-import { colorsByScheme } from '../../src/theme/tokens';
-import { CONTROLS_HEIGHT, STREET_ZOOM } from './camera';
+import { colorsByScheme, sizes } from '../../src/theme/tokens';
+import { type Camera, CONTROLS_HEIGHT, STREET_ZOOM } from './camera';
 import { postEvent } from './hostBridge';
 import {
   applyPlacement,
@@ -16,6 +16,7 @@ import { getPinColor } from './routeFeatures';
 const OVERSCAN_PX = 120;
 /** With more pins than this, displaced dots would cover an overview's route. */
 const MAX_SPARSE_PIN_COUNT = 40;
+const TAP_ZOOM_STEP = 2;
 
 const PRIORITY_BY_STATUS = {
   current: 0,
@@ -64,6 +65,7 @@ function isNearViewport({ x, y }: ScreenPoint): boolean {
 /** Draws the pins as buttons above the canvas. Only placed pins have one. */
 export function createPinOverlay(
   map: MapLibreMap,
+  camera: Camera,
   initialScene: MapScene,
 ): PinOverlay {
   const container = document.createElement('div');
@@ -135,6 +137,22 @@ export function createPinOverlay(
     updateTranslations();
   }
 
+  /** Extends each pin to a full touch target, and zooms in on an unplaced one. */
+  function handleMapClick({ point }: MapMouseEvent): void {
+    const nearestPin = routePins
+      .map(({ pin }) => ({ pin, distance: map.project(pin).dist(point) }))
+      .filter(({ distance }) => distance <= sizes.touchTarget / 2)
+      .sort((a, b) => a.distance - b.distance)
+      .shift()?.pin;
+    const element = nearestPin && elementByPin.get(nearestPin);
+    if (element) {
+      element.click();
+    } else if (nearestPin) {
+      camera.setCenter(nearestPin, map.getZoom() + TAP_ZOOM_STEP);
+    }
+  }
+
+  map.on('click', handleMapClick);
   map.on('move', updateTranslations);
   map.on('zoom', updateLayout);
   map.on('moveend', updateLayout);

@@ -55,7 +55,7 @@ function buildLegFeature(
     properties: {
       kind: roadPositions.length > 0 ? 'roadLeg' : 'estimatedLeg',
       color: phase === 'travelled' ? colors.onSurfaceVariant : routeColor,
-      colorStrength: phase === 'travelled' || phase === 'later' ? 0.5 : 1,
+      colorStrength: phase === 'travelled' || phase === 'later' ? 0.6 : 1,
       drawOrder: PHASE_DRAW_ORDER.indexOf(phase),
     },
   };

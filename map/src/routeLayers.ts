@@ -4,8 +4,7 @@ import type {
   LineLayerSpecification,
 } from 'maplibre-gl';
 import type { Colors } from '../../src/theme/tokens';
-
-export const STOP_POINT_LAYER_ID = 'stop-point';
+import { STREET_ZOOM } from './camera';
 
 function buildLegLayer(
   id: string,
@@ -26,6 +25,25 @@ function buildLegLayer(
   };
 }
 
+/** Invisible symbols along the route displace the labels that it would cross. */
+const LABEL_MASK_LAYER: LayerSpecification = {
+  id: 'label-mask',
+  type: 'symbol',
+  source: 'routes',
+  maxzoom: STREET_ZOOM,
+  filter: ['!=', ['get', 'kind'], 'stop'],
+  layout: {
+    'symbol-placement': 'line',
+    'symbol-spacing': 12,
+    'text-field': 'o',
+    'text-size': 8,
+    'text-padding': 0,
+    'text-max-angle': 180,
+    'text-allow-overlap': true,
+  },
+  paint: { 'text-opacity': 0 },
+};
+
 export function buildRouteLayers(colors: Colors): LayerSpecification[] {
   // An opaque blend, because translucent legs would darken where they overlap.
   const legColor: ExpressionSpecification = [
@@ -38,6 +56,7 @@ export function buildRouteLayers(colors: Colors): LayerSpecification[] {
     ['to-color', ['get', 'color']],
   ];
   return [
+    LABEL_MASK_LAYER,
     buildLegLayer('leg-casing', 'roadLeg', {
       'line-color': colors.surface,
       'line-width': 7.5,
@@ -52,7 +71,7 @@ export function buildRouteLayers(colors: Colors): LayerSpecification[] {
       'line-dasharray': [1.5, 2.2],
     }),
     {
-      id: STOP_POINT_LAYER_ID,
+      id: 'stop-point',
       type: 'circle',
       source: 'routes',
       filter: ['==', ['get', 'kind'], 'stop'],

@@ -3,7 +3,7 @@
 
 node_keys = { "place" }
 
-local MIN_ZOOM_BY_PLACE = { city = 8, town = 9, village = 11, suburb = 12, quarter = 13 }
+local MIN_ZOOM_BY_PLACE = { city = 8, town = 9, village = 11, suburb = 11, quarter = 12 }
 
 local ROAD_BY_HIGHWAY = {
   motorway = { class = "major", min_zoom = 8 },

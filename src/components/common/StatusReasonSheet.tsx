@@ -65,8 +65,8 @@ const styles = StyleSheet.create({
   chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.sm,
+    justifyContent: 'space-between',
     paddingVertical: spacing.xs,
   },
-  chip: { flexGrow: 1, minWidth: '48%' },
+  chip: { minWidth: '48.5%' },
 });

@@ -10,6 +10,7 @@ export interface RouteState {
   schedule: Schedule;
   phase: RoutePhase;
   canEdit: boolean;
+  isFocused: boolean;
   isOnline: boolean;
   isLoadingRoadLegs: boolean;
   optimizeResult: OptimizeResult | null;

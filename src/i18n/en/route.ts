@@ -28,13 +28,13 @@ export const route = {
   position: {
     show: 'Show my position',
     denied: 'Location is off',
-    deniedMessage: 'Allow location to see yourself on the map.',
+    openSettings: 'Location settings',
     unavailable: "Your position isn't available right now.",
   },
   startRoute: 'Start route',
   departure: {
     planned: 'Planned for {{time}}',
-    movesToToday: 'Leaving now moves the job to today.',
+    movesToToday: 'Leaving now moves it to today',
     leaveNow: 'Leave now',
     updated: 'Leaving at {{time}}',
   },

@@ -28,7 +28,7 @@ export const route: KoreanStrings<typeof english> = {
   position: {
     show: '내 위치 보기',
     denied: '위치 권한이 꺼져 있어요',
-    deniedMessage: '위치를 허용하면 지도에서 내 위치를 볼 수 있어요.',
+    openSettings: '위치 설정',
     unavailable: '지금은 내 위치를 확인할 수 없어요.',
   },
   startRoute: '경로 시작',

@@ -134,9 +134,10 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
-  place: { flexGrow: 1, flexBasis: '62%' },
+  place: { flexGrow: 1, flexBasis: '50%' },
   arrival: { alignItems: 'flex-end' },
   badges: {
     flexDirection: 'row',

@@ -1,10 +1,9 @@
-import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '../../../components/common/joinDetails';
 import { OptimizeSavingBadge } from '../../../components/common/OptimizeSavingBadge';
-import { Badge, Text } from '../../../components/ui';
+import { Text } from '../../../components/ui';
 import { useFormatter } from '../../../i18n/FormatterContext';
 import { spacing } from '../../../theme/tokens';
 import type { RouteProps } from '../types';
@@ -25,12 +24,12 @@ export function PlanningSummary({ state, actions }: RouteProps): ReactElement {
 
   return (
     <View>
-      <View style={styles.line}>
+      <View style={styles.heading}>
         <Text
           role="heading"
           variant="title"
           numberOfLines={2}
-          style={styles.text}
+          style={styles.title}
         >
           {job.name}
         </Text>
@@ -41,18 +40,15 @@ export function PlanningSummary({ state, actions }: RouteProps): ReactElement {
           />
         </View>
       </View>
-      <View style={[styles.line, styles.details]}>
-        <Text variant="caption" color="onSurfaceVariant" style={styles.text}>
-          {details}
-        </Text>
+      <Text variant="caption" color="onSurfaceVariant" style={styles.details}>
+        {details}
+        {lateCount > 0 && ' · '}
         {lateCount > 0 && (
-          <Badge
-            tone="error"
-            icon={faClock}
-            label={t('route.summary.lateStops', { count: lateCount })}
-          />
+          <Text variant="captionStrong" color="error">
+            {t('route.summary.lateStops', { count: lateCount })}
+          </Text>
         )}
-      </View>
+      </Text>
       <RouteStats
         stats={[
           {
@@ -74,13 +70,13 @@ export function PlanningSummary({ state, actions }: RouteProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  line: {
+  heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  text: { flexGrow: 1, flexBasis: 160 },
+  title: { flexGrow: 1, flexBasis: 160 },
   details: { marginTop: 2, marginBottom: spacing.md },
   // The badge's touch target is taller than the title's line.
   savingBadge: { marginVertical: -spacing.md },

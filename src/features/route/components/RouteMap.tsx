@@ -1,4 +1,5 @@
 import { faExpand } from '@fortawesome/free-solid-svg-icons/faExpand';
+import { faGear } from '@fortawesome/free-solid-svg-icons/faGear';
 import { faLocationCrosshairs } from '@fortawesome/free-solid-svg-icons/faLocationCrosshairs';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,7 @@ import {
   type MapViewHandle,
 } from '../../../components/common/MapView';
 import { useMapRoutes } from '../../../components/common/useMapRoutes';
-import { IconButton } from '../../../components/ui';
+import { Chip, IconButton } from '../../../components/ui';
 import { sizes, spacing } from '../../../theme/tokens';
 import type { PositionTracker, RouteProps } from '../types';
 
@@ -22,7 +23,7 @@ interface RouteMapProps extends RouteProps {
 export function RouteMap({
   state: { job, schedule, phase },
   actions,
-  positionTracker: { position, isDenied, requestPosition },
+  positionTracker: { position, isDenied, requestPosition, openSettings },
   sheetHeight,
 }: RouteMapProps): ReactElement {
   const { t } = useTranslation();
@@ -48,7 +49,13 @@ export function RouteMap({
         onPinPress={id => actions.openStop({ id })}
       />
       <View style={[styles.controls, { bottom: sheetHeight + spacing.sm }]}>
-        {!isDenied && (
+        {isDenied ? (
+          <Chip
+            icon={faGear}
+            label={t('route.position.openSettings')}
+            onPress={openSettings}
+          />
+        ) : (
           <IconButton
             isFloating
             icon={faLocationCrosshairs}

@@ -3,8 +3,9 @@ import BottomSheet, {
   type BottomSheetFlatListMethods,
   useBottomSheet,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, useMemo, useRef } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackHandler } from 'react-native';
 import { SheetHandle, Touchable } from '../../../components/ui';
 import { createThemedStyles } from '../../../theme/ThemeContext';
 import {
@@ -32,7 +33,7 @@ const ANIMATION_CONFIG = { duration: transitionDurationMs };
 interface RouteSheetProps extends RouteProps {
   layout: SheetLayout;
   header: ReactElement;
-  footer: ReactElement;
+  footer: ReactElement | null;
 }
 
 /** A tap, also from a screen reader, is an alternative to dragging. */
@@ -65,11 +66,22 @@ export function RouteSheet({
   footer,
 }: RouteSheetProps): ReactElement {
   const styles = useStyles();
+  const sheetRef = useRef<BottomSheet>(null);
   const listRef = useRef<BottomSheetFlatListMethods>(null);
   const items = useMemo(
     () => buildTimelineItems(state.job, state.phase),
     [state.job, state.phase],
   );
+
+  const handlesBackPress = layout.isExpanded && state.isFocused;
+  useEffect(() => {
+    if (handlesBackPress) {
+      return BackHandler.addEventListener('hardwareBackPress', () => {
+        sheetRef.current?.snapToIndex(SNAP_INDEX.resting);
+        return true;
+      }).remove;
+    }
+  }, [handlesBackPress]);
 
   function handleSnap(snapIndex: number): void {
     layout.setSnapIndex(snapIndex);
@@ -80,6 +92,7 @@ export function RouteSheet({
 
   return (
     <BottomSheet
+      ref={sheetRef}
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/ui';
@@ -8,12 +7,12 @@ import { usePlatform } from '../../../services/ServicesContext';
 import type { PositionTracker } from '../types';
 
 /** Watches the position while the screen is focused and access is granted. */
-export function usePositionTracker(): PositionTracker {
+export function usePositionTracker(isFocused: boolean): PositionTracker {
   const { t } = useTranslation();
   const { location } = usePlatform();
   const { status, requestAccess, openSettings } =
     useDevicePermission('location');
-  const isWatching = useIsFocused() && status === 'granted';
+  const isWatching = isFocused && status === 'granted';
   const [lastPosition, setLastPosition] = useState<Coordinates | null>(null);
   const position = status === 'granted' ? lastPosition : null;
 

@@ -19,6 +19,7 @@ export interface SheetLayout {
   /** The height of the sheet, ignoring the snap point that hides the map. */
   mapInset: number;
   bottomInset: number;
+  isExpanded: boolean;
   setSnapIndex: (snapIndex: number) => void;
   measureContainer: (event: LayoutChangeEvent) => void;
   measureSummary: (event: LayoutChangeEvent) => void;
@@ -59,6 +60,7 @@ export function useSheetLayout(content: {
     ),
     mapInset: snapIndex === SNAP_INDEX.collapsed ? collapsed : resting,
     bottomInset,
+    isExpanded: snapIndex === SNAP_INDEX.expanded,
     setSnapIndex,
     measureContainer: createHeightListener(setContainerHeight),
     measureSummary: createHeightListener(setSummaryHeight),

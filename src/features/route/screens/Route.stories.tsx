@@ -52,6 +52,7 @@ function buildState(job: Job, overrides?: Partial<RouteState>): RouteState {
     schedule: computeSchedule(job),
     phase: getRoutePhase(job, false),
     canEdit: true,
+    isFocused: true,
     isOnline: true,
     isLoadingRoadLegs: false,
     optimizeResult: null,
@@ -141,7 +142,7 @@ export const Offline = createStory(
 
 export const LocationDenied: Story = {
   args: {
-    state: buildState(buildJob({ stopCount: 1, endMode: 'none' })),
+    state: buildState(drivingJob),
     positionTracker: { ...positionTracker, isDenied: true },
   },
 };

@@ -5,4 +5,5 @@ export const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
   summary: { paddingBottom: spacing.md },
   banners: { gap: spacing.sm, paddingBottom: spacing.xs },
+  travelNote: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
 import { JobFallbackScreen } from '../../../components/common/JobFallbackScreen';
 import type { Job } from '../../../domain/job/types';
@@ -30,7 +31,8 @@ function LoadedRouteScreen({
   const canEdit = usePermissions().canEdit && job.state !== 'archived';
   const isOnline = useAppStore(appState => appState.isOnline);
   const roadLegs = useRoadLegs(job);
-  const positionTracker = usePositionTracker();
+  const isFocused = useIsFocused();
+  const positionTracker = usePositionTracker(isFocused);
   const { hasStarted, canLeaveNow, ...departureActions } = useDeparture(job);
   const { changeStopStatus, reasonSheet } = useStopStatus(jobId);
   const { openStopMenu, stopMenuSheet } = useStopMenu(job, changeStopStatus);
@@ -44,6 +46,7 @@ function LoadedRouteScreen({
     schedule,
     phase: getRoutePhase(job, hasStarted),
     canEdit,
+    isFocused,
     isOnline,
     isLoadingRoadLegs: roadLegs.isLoading,
     optimizeResult,

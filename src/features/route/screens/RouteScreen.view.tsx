@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Divider, Screen } from '../../../components/ui';
+import { Divider, Screen, Text } from '../../../components/ui';
 import { RouteBottomBar } from '../components/RouteBottomBar';
 import { RouteMap } from '../components/RouteMap';
-import { RouteNotes } from '../components/RouteNotes';
 import { RouteSheet } from '../components/RouteSheet';
 import { RouteSummary } from '../components/RouteSummary';
 import { RouteTopBar } from '../components/RouteTopBar';
@@ -22,6 +22,7 @@ export function RouteScreenView({
   banners,
   ...routeProps
 }: RouteScreenViewProps): ReactElement {
+  const { t } = useTranslation();
   const { state } = routeProps;
   const hasRows = state.job.stops.length > 0;
   const hasBottomBar = state.canEdit && state.phase !== 'driving';
@@ -38,6 +39,11 @@ export function RouteScreenView({
       </View>
     </>
   );
+  const footer = hasRows ? (
+    <Text variant="caption" color="onSurfaceVariant" style={styles.travelNote}>
+      {t(`route.travelNote.${state.schedule.travelSource}`)}
+    </Text>
+  ) : null;
   return (
     <Screen>
       <View onLayout={layout.measureContainer} style={styles.container}>
@@ -51,9 +57,7 @@ export function RouteScreenView({
           {...routeProps}
           layout={layout}
           header={header}
-          footer={
-            <RouteNotes state={state} positionTracker={positionTracker} />
-          }
+          footer={footer}
         />
       </View>
       {hasBottomBar && <RouteBottomBar {...routeProps} />}
