@@ -1,6 +1,7 @@
 const untranspiledPackages = [
   '@react-native',
   '@react-navigation',
+  '@exodus',
   '@fortawesome',
   '@gorhom',
   '@shopify',

@@ -13,6 +13,11 @@ const BUTTON_TONES = {
   neutral: { foreground: 'onSurface', background: 'outlineVariant' },
 } as const;
 
+const DISABLED_TONE = {
+  foreground: 'onSurfaceVariant',
+  background: 'outlineVariant',
+} as const;
+
 interface ButtonProps extends Omit<TouchableProps, 'children' | 'onPress'> {
   label: string;
   onPress: () => void;
@@ -36,13 +41,14 @@ export function Button({
   ...touchableProps
 }: ButtonProps): ReactElement {
   const colors = useColors();
-  const { foreground, background } = BUTTON_TONES[tone];
-  const contentColor = variant === 'filled' ? 'onPrimary' : foreground;
-  const backgroundColor = {
-    filled: colors[foreground],
-    tonal: colors[background],
-    text: undefined,
-  }[variant];
+  const { disabled } = touchableProps;
+  const { foreground, background } = disabled
+    ? DISABLED_TONE
+    : BUTTON_TONES[tone];
+  const isFilled = variant === 'filled' && !disabled;
+  const contentColor = isFilled ? 'onPrimary' : foreground;
+  const backgroundColor =
+    variant === 'text' ? undefined : colors[isFilled ? foreground : background];
   return (
     <Touchable
       aria-label={label}
@@ -76,6 +82,8 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
+    // A disabled button is grey instead of translucent, because it can float.
+    opacity: 1,
   },
   compact: { paddingHorizontal: spacing.md },
   regular: { minHeight: sizes.button, paddingHorizontal: spacing.lg },

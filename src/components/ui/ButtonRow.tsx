@@ -2,15 +2,28 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 
-/** Buttons side by side, the last one widest. They stack when they do not fit. */
-export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+interface ButtonRowProps {
+  /** By default the last button, the primary action, takes more of the width. */
+  isEven?: boolean;
+  children: ReactNode;
+}
+
+/** Buttons side by side. They stack when they do not fit. */
+export function ButtonRow({
+  isEven = false,
+  children,
+}: ButtonRowProps): ReactElement {
   const buttons = Children.toArray(children);
   return (
     <View style={styles.row}>
       {buttons.map((button, index) => (
         <View
           key={index}
-          style={index === buttons.length - 1 ? styles.lastCell : styles.cell}
+          style={
+            !isEven && index === buttons.length - 1
+              ? styles.lastCell
+              : styles.cell
+          }
         >
           {button}
         </View>

@@ -13,6 +13,7 @@ export const common = {
   undo: 'Undo',
   loading: 'Loading',
   clearField: 'Clear {{label}}',
+  clearSearch: 'Clear search',
   tabs: { jobs: 'Jobs', company: 'Company' },
   estimate: 'estimate',
   estimateShort: 'est.',

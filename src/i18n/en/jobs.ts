@@ -1,1 +1,55 @@
-export const jobs = {};
+export const jobs = {
+  newJob: 'New job',
+  importFile: 'Import file',
+  archive: 'Archive',
+  sections: { today: 'Today', upcoming: 'Upcoming', earlier: 'Earlier' },
+  empty: {
+    title: 'No jobs yet',
+    message: "Add the day's addresses and Siteround finds the quickest order.",
+    readOnlyMessage: 'Jobs from your company appear here.',
+  },
+  today: {
+    progress_one: '{{doneCount}} of {{count}} stop done',
+    progress_other: '{{doneCount}} of {{count}} stops done',
+    noStops: 'No stops yet',
+    finish: 'Finish {{time}} · estimate',
+    actions: {
+      draft: 'Continue planning',
+      planned: 'Open route',
+      in_progress: 'Continue route',
+      completed: 'View summary',
+    },
+  },
+  arrival: { message: '{{sender}} sent you “{{name}}”', open: 'Open' },
+  search: {
+    label: 'Search jobs',
+    placeholder: 'Job, stop or address',
+    idleTitle: 'Find a job',
+    idleMessage: "Search by a job's name, or by the name or address of a stop.",
+    emptyTitle: 'No jobs found',
+    emptyMessage: 'Try fewer words. Archived jobs are not searched.',
+    match: 'Has the stop {{place}}',
+  },
+  form: {
+    detailsTitle: 'Job details',
+    name: 'Job name',
+    defaultName: 'Visits {{date}}',
+    nameError: 'Enter a name of 1 to {{max}} characters.',
+    date: 'Date',
+    departureTime: 'Leave at',
+    start: 'Start',
+    chooseStart: 'Choose a start point',
+    startError: 'Choose where the route starts.',
+    end: 'End',
+    endTitle: 'Where does the route end?',
+    endModes: {
+      start: 'Same as start',
+      place: 'Another address',
+      none: 'No end point',
+    },
+    defaultDwell: 'Default dwell time',
+    defaultDwellHint:
+      'Time on site at a stop that has no dwell time of its own.',
+    create: 'Create job',
+  },
+};

@@ -16,6 +16,7 @@ export const common: KoreanStrings<typeof english> = {
   undo: '실행 취소',
   loading: '불러오는 중',
   clearField: '{{label}} 지우기',
+  clearSearch: '검색어 지우기',
   tabs: { jobs: '작업', company: '회사' },
   estimate: '예상',
   estimateShort: '예상',

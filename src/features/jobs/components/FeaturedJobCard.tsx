@@ -1,0 +1,140 @@
+import { faEllipsis } from '@fortawesome/free-solid-svg-icons/faEllipsis';
+import { faFlagCheckered } from '@fortawesome/free-solid-svg-icons/faFlagCheckered';
+import { faLocationArrow } from '@fortawesome/free-solid-svg-icons/faLocationArrow';
+import { faMap } from '@fortawesome/free-solid-svg-icons/faMap';
+import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { JobBadges } from '../../../components/common/JobBadges';
+import { JobMapPreview } from '../../../components/common/JobMapPreview';
+import {
+  Button,
+  Card,
+  IconButton,
+  ProgressBar,
+  Skeleton,
+  Text,
+  Touchable,
+} from '../../../components/ui';
+import type {
+  ActiveJobState,
+  Job,
+  JobSummary,
+} from '../../../domain/job/types';
+import { useJob } from '../../../hooks/useJob';
+import { useRoadLegs } from '../../../hooks/useRoadLegs';
+import { useSchedule } from '../../../hooks/useSchedule';
+import { useFormatter } from '../../../i18n/FormatterContext';
+import { radii, spacing } from '../../../theme/tokens';
+
+const MAP_HEIGHT = 150;
+
+const ICON_BY_STATE = {
+  draft: faPen,
+  planned: faMap,
+  in_progress: faLocationArrow,
+  completed: faFlagCheckered,
+};
+
+interface FeaturedJobCardProps {
+  summary: JobSummary;
+  onPress: () => void;
+  onOpenMenu: () => void;
+}
+
+function LoadedCard({
+  job,
+  state,
+  summary: { doneCount, stopCount },
+  onPress,
+  onOpenMenu,
+}: FeaturedJobCardProps & { job: Job; state: ActiveJobState }): ReactElement {
+  const { t } = useTranslation();
+  const { formatScheduleTime } = useFormatter();
+  const schedule = useSchedule(job);
+  useRoadLegs(job);
+  const hasStops = stopCount > 0;
+  const progressText = hasStops
+    ? t('jobs.today.progress', { doneCount, count: stopCount })
+    : t('jobs.today.noStops');
+  const finishTime = formatScheduleTime(schedule.finishTimeS);
+
+  return (
+    <Card style={styles.card}>
+      <Touchable onPress={() => onPress()}>
+        <View style={styles.map}>
+          <JobMapPreview job={job} schedule={schedule} />
+        </View>
+        <View style={styles.details}>
+          <View style={styles.row}>
+            <Text variant="title" style={styles.leadingText}>
+              {job.name}
+            </Text>
+            <JobBadges job={job} />
+          </View>
+          <View style={styles.row}>
+            <Text
+              variant="caption"
+              color="onSurfaceVariant"
+              style={styles.leadingText}
+            >
+              {progressText}
+            </Text>
+            {hasStops && state !== 'completed' && (
+              <Text variant="caption" color="onSurfaceVariant" tabular>
+                {t('jobs.today.finish', { time: finishTime })}
+              </Text>
+            )}
+          </View>
+        </View>
+      </Touchable>
+      <View style={styles.footer}>
+        {hasStops && (
+          <ProgressBar label={progressText} fraction={doneCount / stopCount} />
+        )}
+        <Button
+          icon={ICON_BY_STATE[state]}
+          label={t(`jobs.today.actions.${state}`)}
+          onPress={onPress}
+        />
+      </View>
+      <IconButton
+        isFloating
+        icon={faEllipsis}
+        label={`${t('common.moreActions')}: ${job.name}`}
+        onPress={() => onOpenMenu()}
+        style={styles.menuButton}
+      />
+    </Card>
+  );
+}
+
+export function FeaturedJobCard(props: FeaturedJobCardProps): ReactElement {
+  const { data: job } = useJob(props.summary.id);
+  return job && job.state !== 'archived' ? (
+    <LoadedCard {...props} job={job} state={job.state} />
+  ) : (
+    <Skeleton height={2 * MAP_HEIGHT} borderRadius={radii.card} />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 0, paddingVertical: 0 },
+  map: { height: MAP_HEIGHT },
+  details: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+  },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  leadingText: { flexGrow: 1, maxWidth: '100%' },
+  footer: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+  menuButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+});

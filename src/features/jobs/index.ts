@@ -1,0 +1,9 @@
+export { AddStopsScreen } from './screens/AddStopsScreen';
+export { CopyJobScreen } from './screens/CopyJobScreen';
+export { JobDetailsScreen } from './screens/JobDetailsScreen';
+export { JobEditorScreen } from './screens/JobEditorScreen';
+export { JobSearchScreen } from './screens/JobSearchScreen';
+export { JobsScreen } from './screens/JobsScreen';
+export { NewJobScreen } from './screens/NewJobScreen';
+export { ShareJobScreen } from './screens/ShareJobScreen';
+export { StopEditorScreen } from './screens/StopEditorScreen';
