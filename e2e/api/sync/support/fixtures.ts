@@ -1,0 +1,49 @@
+import { WebSocket } from 'ws';
+import type { Job } from '../../../../src/domain/job/types';
+import { buildJob } from '../../../../testing/builders';
+import type { TestMember } from '../../../support/company';
+import { test as base } from '../../../support/fixtures';
+import { HeadlessPhone } from './HeadlessPhone';
+
+export { expect } from '../../../support/fixtures';
+
+// React Native provides this global, and Node 20 does not.
+Object.assign(globalThis, { WebSocket });
+
+interface Fixtures {
+  /** Consecutive phones use different API processes. */
+  linkPhone: (member: TestMember) => Promise<HeadlessPhone>;
+  firstPhone: HeadlessPhone;
+  /** Linked as the same member as `firstPhone`. */
+  secondPhone: HeadlessPhone;
+  /** A job with three stops, which `firstPhone` has sent to the server. */
+  job: Job;
+}
+
+export const test = base.extend<Fixtures>({
+  async linkPhone({ stack: { urls } }, use) {
+    const phones: HeadlessPhone[] = [];
+    await use(async ({ linkCode }) => {
+      const apiUrl =
+        urls.apiProcesses[phones.length % urls.apiProcesses.length];
+      const phone = await HeadlessPhone.createLinkedPhone(apiUrl, linkCode);
+      phones.push(phone);
+      return phone;
+    });
+    phones.forEach(phone => phone.services.sync.stop());
+  },
+
+  firstPhone: async ({ linkPhone, company }, use) =>
+    use(await linkPhone(company.member)),
+
+  secondPhone: async ({ linkPhone, company }, use) =>
+    use(await linkPhone(company.member)),
+
+  async job({ firstPhone }, use) {
+    const job = await firstPhone.services.jobs.addJob(
+      buildJob({ stopCount: 3 }),
+    );
+    await firstPhone.syncAndUpload();
+    await use(job);
+  },
+});
