@@ -3,6 +3,11 @@ import type { Objective, RoutingProblem } from './types';
 /** Absorbs rounding errors in sums of fractional durations. */
 export const EPSILON = 1e-6;
 
+/** Returns the stop nodes in the order in which `problem` lists them. */
+export function getInputOrder(problem: RoutingProblem): number[] {
+  return problem.dwellTimes.map((_, node) => node).slice(1);
+}
+
 /** Simulates the day in `order`, which lists the stop nodes without node 0. */
 export function evaluateOrder(
   problem: RoutingProblem,
