@@ -1,4 +1,4 @@
-import { Avatar } from '@mantine/core';
+import { Avatar, Text } from '@mantine/core';
 import type { ReactElement } from 'react';
 import type { Tone } from '../../../src/theme/tokens';
 import { ItemLabel } from './ItemLabel';

@@ -1,6 +1,6 @@
 import { faEnvelope } from '@fortawesome/free-solid-svg-icons/faEnvelope';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Button, Stack, TextInput } from '@mantine/core';
+import { Button, Stack } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +10,7 @@ import { Banner, ErrorBanner } from '../../components/Banner';
 import { Page } from '../../components/Page';
 import { emailSchema } from '../../validation';
 import { BackToSignIn } from './BackToSignIn';
+import { EmailField } from './EmailField';
 
 const resetRequestSchema = z.object({ email: emailSchema });
 
@@ -42,14 +43,7 @@ export function ForgotPasswordPage(): ReactElement {
         gap="lg"
         onSubmit={handleSubmit(values => resetRequest.mutate(values))}
       >
-        <TextInput
-          {...register('email')}
-          label={t('shell.email.label')}
-          inputMode="email"
-          autoComplete="username"
-          autoFocus
-          error={formState.errors.email && t('shell.email.error')}
-        />
+        <EmailField {...register('email')} error={formState.errors.email} />
         <ErrorBanner error={resetRequest.error} />
         <Button type="submit" mt="sm" loading={resetRequest.isPending}>
           {t('forgotPassword.submit')}

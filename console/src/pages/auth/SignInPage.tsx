@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Anchor, Button, Stack, TextInput } from '@mantine/core';
+import { Anchor, Button, Stack } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +9,7 @@ import { useSession, useSignIn } from '../../api/session';
 import { ErrorBanner } from '../../components/Banner';
 import { Page } from '../../components/Page';
 import { emailSchema } from '../../validation';
+import { EmailField } from './EmailField';
 import { PasswordField } from './PasswordField';
 
 const signInSchema = z.object({
@@ -37,14 +38,7 @@ export function SignInPage(): ReactElement {
         gap="lg"
         onSubmit={handleSubmit(values => signIn.mutate(values))}
       >
-        <TextInput
-          {...register('email')}
-          label={t('shell.email.label')}
-          inputMode="email"
-          autoComplete="username"
-          autoFocus
-          error={errors.email && t('shell.email.error')}
-        />
+        <EmailField {...register('email')} error={errors.email} />
         <PasswordField
           {...register('password')}
           label={t('signIn.password')}
