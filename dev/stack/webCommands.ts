@@ -6,7 +6,7 @@ import { HOST, isPortOpen } from './ports';
 import type { StackConfig } from './stackConfig';
 
 const VITE_CONFIG_PATHS = {
-  preview: 'dev/vite.config.ts',
+  preview: 'dev/vite/preview.config.ts',
   console: 'console/vite.config.ts',
 };
 

@@ -17,7 +17,6 @@ const PREBUNDLED_LIBRARIES = [
   '@tanstack/react-query',
   'async-mutex',
   'axios',
-  'base64-js',
   'buffer',
   'crc-32',
   'escape-html',

@@ -1,3 +1,4 @@
+// Storybook would merge a file named dev/vite.config.ts into its own config.
 import path from 'node:path';
 import sirv from 'sirv';
 import {
@@ -6,13 +7,13 @@ import {
   mergeConfig,
   type ProxyOptions,
 } from 'vite';
-import { API_PATH, PANEL_API_PATH } from './vite/proxyPaths.ts';
-import { createReactNativeWebConfig } from './vite/reactNativeWeb.ts';
+import { API_PATH, PANEL_API_PATH } from './proxyPaths.ts';
+import { createReactNativeWebConfig } from './reactNativeWeb.ts';
 
 const {
   API_URL = 'http://127.0.0.1:8000',
   PANEL_API_URL = 'http://127.0.0.1:8001',
-  MAP_PAGE_DIRECTORY = path.join(import.meta.dirname, '../map/dist'),
+  MAP_PAGE_DIRECTORY = path.join(import.meta.dirname, '../../map/dist'),
 } = process.env;
 
 function createProxy(
@@ -38,7 +39,7 @@ function serveMapPage({ middlewares }: { middlewares: Connect.Server }): void {
 
 export default defineConfig(({ command }) =>
   mergeConfig(createReactNativeWebConfig(command === 'serve'), {
-    root: import.meta.dirname,
+    root: path.dirname(import.meta.dirname),
     cacheDir: '../node_modules/.vite/preview',
     plugins: [
       {
