@@ -24,7 +24,7 @@ const UNSAFE_NAME_PATTERN = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;
 export interface ZipReader {
   /** The names of the files, with `/` as the separator. */
   entryNames: string[];
-  /** Inflates one entry and verifies its checksum. */
+  /** Inflates one entry, which must not be empty, and verifies its checksum. */
   readEntry(name: string, limitMb?: number): Promise<Uint8Array>;
 }
 
@@ -121,7 +121,7 @@ export async function openZip(
       remainingBytes -= bytes.length;
       sizesByName.set(name, bytes.length);
       // JSZip's own `checkCRC32` inflates every entry without a size limit.
-      if (!checksums.has(CRC32.buf(bytes))) {
+      if (bytes.length === 0 || !checksums.has(CRC32.buf(bytes))) {
         throw new FileError({ code: 'damaged' });
       }
       return bytes;

@@ -5,13 +5,13 @@ import { findHeaderRow } from './headers';
 import { HEADER_SEARCH_ROW_COUNT, MAX_READ_ROW_COUNT } from './limits';
 
 const DELIMITERS = ['\t', ';', ','];
-const SAMPLE_LENGTH = 16 * 1024;
+const SAMPLE_LENGTH = 8 * 1024;
 
 /** Excel's separator hint, and the code fence of text copied from a chat. */
 const NON_DATA_LINE_PATTERN = /^(sep=.|```\w*)$/gm;
 
-function parseSample(text: string, delimiter: string): string[][] {
-  return Papa.parse<string[]>(text.slice(0, SAMPLE_LENGTH), {
+function parseSample(sample: string, delimiter: string): string[][] {
+  return Papa.parse<string[]>(sample, {
     delimiter,
     newline: '\n',
     preview: 2 * HEADER_SEARCH_ROW_COUNT,
@@ -32,27 +32,21 @@ function splitsColumns(rows: string[][], delimiter: string): boolean {
  * Chooses the delimiter that yields the best header. Papa Parse's own guess
  * counts fields, which the commas inside addresses mislead.
  */
-function detectDelimiter(text: string): string {
-  const candidates = DELIMITERS.map(delimiter => {
-    const rows = parseSample(text, delimiter);
+function detectDelimiter(sample: string): string {
+  const candidates = DELIMITERS.filter(delimiter =>
+    sample.includes(delimiter),
+  ).map(delimiter => {
+    const rows = parseSample(sample, delimiter);
     const header = findHeaderRow(rows);
-    return {
-      delimiter,
-      rows,
-      fieldCount: header?.fieldCount ?? 0,
-      columnCount: header ? rows[header.index].length : 0,
-    };
+    const hasColumns = header
+      ? rows[header.index].length > 1
+      : splitsColumns(rows, delimiter);
+    return { delimiter, hasColumns, fieldCount: header?.fieldCount ?? 0 };
   });
-  const best = candidates.reduce((a, b) =>
-    (b.fieldCount - a.fieldCount || b.columnCount - a.columnCount) > 0 ? b : a,
-  );
-  if (best.fieldCount > 0) {
-    return best.delimiter;
-  }
-  const candidate = candidates.find(({ rows, delimiter }) =>
-    splitsColumns(rows, delimiter),
-  );
-  return candidate?.delimiter ?? '\t';
+  const [best] = candidates
+    .filter(candidate => candidate.hasColumns)
+    .sort((a, b) => b.fieldCount - a.fieldCount);
+  return best?.delimiter ?? '\t';
 }
 
 /** Papa Parse recognizes a quoted field only directly after the delimiter. */
@@ -81,7 +75,7 @@ export function parseDelimitedText(rawText: string): string[][] {
   const text = rawText
     .replace(/\r\n?/g, '\n')
     .replace(NON_DATA_LINE_PATTERN, '');
-  const delimiter = detectDelimiter(text);
+  const delimiter = detectDelimiter(text.slice(0, SAMPLE_LENGTH));
   const rows: string[][] = [];
   Papa.parse<string[]>(removeSpacesBeforeQuotes(text, delimiter), {
     delimiter,

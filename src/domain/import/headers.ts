@@ -2,21 +2,16 @@ import { foldText } from './cellText';
 import { HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT } from './limits';
 import type { StopField } from './types';
 
-interface HeaderRule {
-  field: StopField;
-  pattern: RegExp;
-  /** Takes every matching column, even if the field already has one. */
-  isAdditive: boolean;
+/** `spellings` are space-separated regular expressions for a whole header. */
+function createPattern(spellings: string): RegExp {
+  return new RegExp(`^(${spellings.split(/\s+/).join('|')})$`);
 }
 
-/** `spellings` are space-separated regular expressions for a whole header. */
 function createRule(
   field: StopField,
   spellings: string,
-  { isAdditive = false } = {},
-): HeaderRule {
-  const alternatives = spellings.trim().split(/\s+/).join('|');
-  return { field, isAdditive, pattern: new RegExp(`^(${alternatives})$`) };
+): { field: StopField; pattern: RegExp } {
+  return { field, pattern: createPattern(spellings) };
 }
 
 /** In order of preference: a field takes the first column that it matches. */
@@ -70,19 +65,19 @@ const HEADER_RULES = [
   createRule('lng', 'lng lon long longitude 경도'),
   createRule(
     'note',
-    `(delivery|visit|driver|special)?(notes?|instructions?) comments? remarks? memo description
-     (배송|방문)?메모 비고 노트 (특이|요청|참고|전달)사항`,
-    { isAdditive: true },
+    '(delivery|visit|driver|special)?(notes?|instructions?) (배송|방문)?메모',
+  ),
+  createRule(
+    'note',
+    'comments? remarks? memo description 비고 노트 (특이|요청|참고|전달)사항',
   ),
 ];
 
 /** Columns that complete an address, but are not one on their own. */
-const ADDRESS_PART_RULE = createRule(
-  'address',
+const ADDRESS_PART_PATTERN = createPattern(
   `(house|street|building)(number|no|nr) address(line)?[23] apartment apt suite floor
    city town district municipality province (post|postal|zip)code zip
    (상세|나머지)주소 주소2 건물번호 번지 시도 시군구 읍면동 우편번호`,
-  { isAdditive: true },
 );
 
 /** Drops case, spacing, punctuation and a bracketed unit or remark. */
@@ -96,25 +91,24 @@ export function normalizeHeader(header: string): string {
 export function matchHeaders(headers: string[]): (StopField | null)[] {
   const names = headers.slice(0, MAX_COLUMN_COUNT).map(normalizeHeader);
   const fields: (StopField | null)[] = names.map(() => null);
-
-  function applyRule({ field, pattern, isAdditive }: HeaderRule): void {
-    names.forEach((name, index) => {
-      const isMatch = fields[index] === null && pattern.test(name);
-      if (isMatch && (isAdditive || !fields.includes(field))) {
-        fields[index] = field;
-      }
-    });
+  for (const { field, pattern } of HEADER_RULES) {
+    const columnIndex = names.findIndex(
+      (name, index) => fields[index] === null && pattern.test(name),
+    );
+    if (columnIndex !== -1 && !fields.includes(field)) {
+      fields[columnIndex] = field;
+    }
   }
 
-  HEADER_RULES.forEach(applyRule);
-  if (fields.includes('address')) {
-    applyRule(ADDRESS_PART_RULE);
-  }
+  const hasAddress = fields.includes('address');
   const hasBothSides =
     fields.includes('windowStart') && fields.includes('windowEnd');
-  return fields.map(field =>
-    field === 'window' && hasBothSides ? null : field,
-  );
+  return fields.map((field, index) => {
+    if (hasAddress && ADDRESS_PART_PATTERN.test(names[index])) {
+      return 'address';
+    }
+    return field === 'window' && hasBothSides ? null : field;
+  });
 }
 
 /** Counts the fields that a row names, or returns 0 if it looks like data. */

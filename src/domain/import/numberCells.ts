@@ -22,7 +22,7 @@ const HEADER_UNIT_PATTERN = new RegExp(
 );
 
 const DEGREES_PATTERN =
-  /^([nsew])? ?([-+]?\d{1,3}(?:[.,]\d+)?) ?°? ?([nsew])?$/;
+  /^([nsew])? ?([-+]?\d{1,3}(?:[.,]\d+)?(?:e[-+]\d+)?) ?°? ?([nsew])?$/;
 
 function parseDecimal(text: string = '0'): number {
   return Number(text.replace(',', '.'));
@@ -60,7 +60,7 @@ export function parseDegrees(
   text: string,
   hemispheres: 'ns' | 'ew',
 ): number | null {
-  const match = DEGREES_PATTERN.exec(text.toLowerCase().replace('−', '-'));
+  const match = DEGREES_PATTERN.exec(foldText(text).replace('−', '-'));
   if (!match) {
     return null;
   }

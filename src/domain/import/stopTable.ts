@@ -66,6 +66,21 @@ function createStopTable(allRows: string[][], isDelimited: boolean): StopTable {
   return { rows, isDelimited, defaultMapping };
 }
 
+/** A column with no header and few numbers is a cover sheet or a list of names. */
+function unmapProse(table: StopTable): StopTable {
+  const { hasHeader, fields } = table.defaultMapping;
+  const isProse =
+    !hasHeader &&
+    table.rows.filter(cells => /\d/.test(cells.join())).length <=
+      table.rows.length / 2;
+  return isProse
+    ? {
+        ...table,
+        defaultMapping: { hasHeader, fields: fields.map(() => null) },
+      }
+    : table;
+}
+
 /** Reads a CSV, TSV or xlsx file, by its content. Throws `FileError`. */
 export async function readStopTable(source: ByteSource): Promise<StopTable> {
   assertSizeLimit(source.sizeBytes, MAX_STOP_LIST_MB);
@@ -76,10 +91,10 @@ export async function readStopTable(source: ByteSource): Promise<StopTable> {
   if (hasSignature(COMPOUND_FILE_SIGNATURE)) {
     throw new FileError({ code: 'unsupported_workbook' });
   }
-  if (hasSignature(ZIP_SIGNATURE)) {
-    return createStopTable(await readWorkbookRows(source), false);
-  }
-  return parseStopText(decodeText(await readAllBytes(source)));
+  const table = hasSignature(ZIP_SIGNATURE)
+    ? createStopTable(await readWorkbookRows(source), false)
+    : parseStopText(decodeText(await readAllBytes(source)));
+  return unmapProse(table);
 }
 
 /** Parses delimited text, or one address per line. Throws `FileError`. */

@@ -1,7 +1,7 @@
 import { encodeCsv } from '../import/writeCsv';
-import { MAX_NOTE_LENGTH } from '../job/limits';
-import { getDisplayStatus, getDwellMin } from '../job/stopQueries';
-import type { Job, Stop } from '../job/types';
+import { MAX_DWELL_MIN, MAX_NOTE_LENGTH } from '../job/limits';
+import { getDisplayStatus } from '../job/stopQueries';
+import type { Job, Stop, StopEntry } from '../job/types';
 import type { Schedule } from '../schedule/types';
 import { formatEta } from './renderManifest';
 
@@ -11,10 +11,11 @@ const HEADERS = [
   'address',
   'latitude',
   'longitude',
-  'dwell',
   'window start',
   'window end',
+  'dwell',
   'note',
+  'further dwell',
   'further notes',
   'eta',
   'late',
@@ -24,16 +25,26 @@ const HEADERS = [
   'media',
 ];
 
-/** An import makes `note` one entry, so notes past its limit go in a second cell. */
-function splitNotes({ entries }: Stop): [string, string] {
+function mergeEntries(
+  entries: StopEntry[],
+): [dwellMin: number | null, note: string] {
+  const dwellMin = entries.reduce((sum, entry) => sum + entry.dwellMin, 0);
   const notes = entries.map(entry => entry.note).filter(Boolean);
-  let noteCount = notes.length;
-  while (notes.slice(0, noteCount).join('\n').length > MAX_NOTE_LENGTH) {
-    noteCount--;
-  }
+  return [entries.length > 0 ? dwellMin : null, notes.join('\n')];
+}
+
+/**
+ * An import makes `dwell` and `note` one entry, so the entries that would take
+ * them past its limits go in the `further` columns.
+ */
+function getEntryCells({ entries }: Stop): (string | number | null)[] {
+  const fittingCount = entries.filter((_, index) => {
+    const [dwellMin, note] = mergeEntries(entries.slice(0, index + 1));
+    return Number(dwellMin) <= MAX_DWELL_MIN && note.length <= MAX_NOTE_LENGTH;
+  }).length;
   return [
-    notes.slice(0, noteCount).join('\n'),
-    notes.slice(noteCount).join('\n'),
+    ...mergeEntries(entries.slice(0, fittingCount)),
+    ...mergeEntries(entries.slice(fittingCount)),
   ];
 }
 
@@ -44,10 +55,9 @@ export function renderStopsCsv(job: Job, schedule: Schedule): Uint8Array {
     stop.place.address,
     stop.place.lat,
     stop.place.lng,
-    getDwellMin(stop, job.defaultDwellMin),
     stop.windowStart,
     stop.windowEnd,
-    ...splitNotes(stop),
+    ...getEntryCells(stop),
     formatEta(job, schedule.stops[index])?.replace('T', ' ') ?? null,
     schedule.stops[index].late ? 'yes' : 'no',
     getDisplayStatus(stop),

@@ -2,7 +2,7 @@ import type { ScannedLine } from './types';
 
 /** A word with a house number after it, or a house number and two words. */
 const ADDRESS_PATTERN =
-  /([a-z\u00c0-\u024f]{5}|[로길동리]) ?\d{1,4}(?![\d:./]\d)|^\d{1,4}[a-z]? [a-z]+ [a-z]+/i;
+  /([a-z\u00c0-\u024f]{5}|[로길동리]) ?\d{1,4}(?![:./]?\d)|^\d{1,4}[a-z]? [a-z]+ [a-z]+/i;
 
 /** Preselects the lines that look like addresses. */
 export function createScannedLines(texts: string[]): ScannedLine[] {

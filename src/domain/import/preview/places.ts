@@ -39,7 +39,10 @@ export function checkCoordinates(
 }
 
 function splitWords(text: string): string[] {
-  return text.toLowerCase().split(/[\s,()]+/);
+  return text
+    .toLowerCase()
+    .split(/[\s,()]+/)
+    .filter(Boolean);
 }
 
 /** The geocoder knows buildings, so a floor or a door stays from the row. */
@@ -49,13 +52,15 @@ function mergeAddress(
   isExactMatch: boolean,
 ): string {
   const candidateWords = splitWords(candidate.address);
-  const hasUnit = splitWords(rowAddress).some(
-    word => UNIT_WORD_PATTERN.test(word) && !candidateWords.includes(word),
+  const extraWords = splitWords(rowAddress).filter(
+    word => !candidateWords.includes(word),
   );
-  if (!hasUnit) {
-    return candidate.address;
+  if (isExactMatch) {
+    return extraWords.length > 0 ? rowAddress : candidate.address;
   }
-  return isExactMatch ? rowAddress : `${candidate.address} (${rowAddress})`;
+  return extraWords.some(word => UNIT_WORD_PATTERN.test(word))
+    ? `${candidate.address} (${rowAddress})`
+    : candidate.address;
 }
 
 export function createStopPlace(
