@@ -59,7 +59,6 @@ def helsinki_snapshot(database_url):
 @pytest.fixture
 def helsinki_region(helsinki_snapshot, session):
     for name in TABLE_NAMES:
-        session.execute(text(f"TRUNCATE {name}"))
         session.execute(text(f"INSERT INTO {name} TABLE helsinki.{name}"))
     session.commit()
 

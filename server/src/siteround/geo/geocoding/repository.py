@@ -2,8 +2,21 @@
 
 from collections import defaultdict
 from collections.abc import Collection, Sequence
+from functools import cache
 
-from sqlalchemy import ARRAY, ColumnElement, Integer, Text, any_, func, literal, or_, select
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Integer,
+    Select,
+    Text,
+    any_,
+    bindparam,
+    func,
+    literal,
+    or_,
+    select,
+)
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session
 
@@ -71,30 +84,52 @@ def build_distance_order(point: HasCoordinates) -> ColumnElement[float]:
     return Location.build_distance(point.lng, project_latitude(point.lat))
 
 
+# Most keystrokes run this statement, and building it costs as much as running it.
+@cache
+def build_street_locations_statement(orders_by_position: bool) -> Select[Location]:
+    street_keys = bindparam("street_keys", type_=ARRAY(Text))
+    order = (
+        Location.build_distance(bindparam("near_lng"), bindparam("near_mercator_lat"))
+        if orders_by_position
+        else func.abs(Location.number_base - bindparam("base"))
+    )
+    # The integer comes first because it sorts faster than text.
+    building_key = (Location.number_base, Location.street_key, Location.locality_label)
+    buildings = (
+        select(Location.id, Location.street_key, order.label("distance"))
+        .where(Location.street_key == any_(street_keys))
+        .ext(distinct_on(*building_key))
+        .order_by(*building_key, Location.number_key, Location.name.is_not(None), Location.id)
+        .subquery()
+    )
+    rank = func.row_number().over(
+        partition_by=buildings.c.street_key, order_by=(buildings.c.distance, buildings.c.id)
+    )
+    street_index = func.array_position(street_keys, buildings.c.street_key)
+    best = (
+        select(buildings.c.id, rank.label("rank"), street_index.label("street_index"))
+        .order_by("rank", "street_index")
+        .limit(MAX_CANDIDATE_COUNT)
+        .subquery()
+    )
+    statement = select(Location).join(best, best.c.id == Location.id)
+    return statement.order_by(best.c.rank, best.c.street_index)
+
+
 def find_street_locations(
     session: Session,
     street_keys: Sequence[str],
     number: HouseNumber | None,
     near: HasCoordinates | None,
 ) -> Sequence[Location]:
-    """Return buildings from each street in turn: those nearest to `number`, or else to `near`."""
-    order: ColumnElement[float] = func.abs(Location.number_base - (number.base if number else 0))
-    if near and not number:
-        order = build_distance_order(near)
-    building_key = (Location.street_key, Location.number_base, Location.locality_label)
-    buildings = (
-        select(Location.id, order.label("distance"))
-        .where(Location.street_key.in_(street_keys))
-        .ext(distinct_on(*building_key))
-        .order_by(*building_key, Location.number_key, Location.name.is_not(None), Location.id)
-        .subquery()
-    )
-    rank = func.row_number().over(
-        partition_by=Location.street_key, order_by=(buildings.c.distance, Location.number_base)
-    )
-    street_index = func.array_position(literal(street_keys, ARRAY(Text)), Location.street_key)
-    statement = select(Location).join(buildings, buildings.c.id == Location.id)
-    return session.scalars(statement.order_by(rank, street_index).limit(MAX_CANDIDATE_COUNT)).all()
+    """Return buildings from each street in turn: those nearest to `near`, or else to `number`."""
+    parameters: dict[str, object] = {
+        "street_keys": street_keys,
+        "base": number.base if number else 0,
+    }
+    if near:
+        parameters |= {"near_lng": near.lng, "near_mercator_lat": project_latitude(near.lat)}
+    return session.scalars(build_street_locations_statement(near is not None), parameters).all()
 
 
 def find_nearest_addresses(session: Session, point: HasCoordinates) -> Sequence[Location]:
