@@ -58,8 +58,8 @@ export function createJobStorage(
 
   /** The rows are already gone, so a failure here must not fail the write. */
   async function deleteMediaFiles(media: Media[]): Promise<void> {
-    await Promise.allSettled(
-      media.map(item => files.deletePath(item.localUri)),
+    await Promise.all(
+      media.map(item => files.deletePath(item.localUri).catch(() => null)),
     );
   }
 

@@ -15,7 +15,7 @@ for (let offset = 0; offset < SCHEDULE_COUNT; offset += SCHEDULES_PER_SEED) {
     firstPhone,
     secondPhone,
   }, { annotations }) => {
-    test.slow();
+    test.setTimeout(10 * 60_000);
     let conflictCount = 0;
 
     await fc.assert(

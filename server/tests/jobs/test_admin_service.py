@@ -71,6 +71,15 @@ def test_assigning_a_job_again_keeps_its_visits(console, phone):
     assert get_statuses(phone.get_only_job()) == ["done", "pending"]
 
 
+def test_a_put_does_not_undo_an_assignment(console, phone):
+    job = build_job()
+    console.assign_job(job)
+
+    phone.push_item(build_put(job, base_revision=1))
+
+    assert phone.get_job(job)["sharedFrom"] == "Anna"
+
+
 def test_a_stored_job_conflicts_with_unsent_edits(console, phone):
     job = phone.create_job()
 

@@ -85,6 +85,12 @@ def test_a_stop_past_the_absolute_limit_is_rejected(phone):
     assert phone.push_item(build_patch(job, addedStops=[build_stop()]))["code"] == "stop_limit"
 
 
+def test_retained_stops_count_towards_the_absolute_limit(phone):
+    item = build_put(build_job(), retainedStopIds=[create_id() for _ in range(999)])
+
+    assert "at most 1000 stops" in phone.push_item(item)["message"]
+
+
 def test_a_patch_that_reverses_a_stored_window_is_rejected(phone):
     job = phone.create_job(stops=[build_stop(windowStart="10:00")])
     change = {"id": job["stops"][0]["id"], "windowEnd": "09:00"}

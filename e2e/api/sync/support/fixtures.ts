@@ -21,9 +21,9 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  async linkPhone({ stack: { urls } }, use) {
+  async linkPhone({ stack: { urls } }, provide) {
     const phones: HeadlessPhone[] = [];
-    await use(async ({ linkCode }) => {
+    await provide(async ({ linkCode }) => {
       const apiUrl =
         urls.apiProcesses[phones.length % urls.apiProcesses.length];
       const phone = await HeadlessPhone.createLinkedPhone(apiUrl, linkCode);
@@ -33,17 +33,17 @@ export const test = base.extend<Fixtures>({
     phones.forEach(phone => phone.services.sync.stop());
   },
 
-  firstPhone: async ({ linkPhone, company }, use) =>
-    use(await linkPhone(company.member)),
+  firstPhone: async ({ linkPhone, company }, provide) =>
+    provide(await linkPhone(company.member)),
 
-  secondPhone: async ({ linkPhone, company }, use) =>
-    use(await linkPhone(company.member)),
+  secondPhone: async ({ linkPhone, company }, provide) =>
+    provide(await linkPhone(company.member)),
 
-  async job({ firstPhone }, use) {
+  async job({ firstPhone }, provide) {
     const job = await firstPhone.services.jobs.addJob(
       buildJob({ stopCount: 3 }),
     );
     await firstPhone.syncAndUpload();
-    await use(job);
+    await provide(job);
   },
 });

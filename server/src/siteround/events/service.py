@@ -2,17 +2,18 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from siteround.events.schemas import CompanyEvent, JobEvent, Notification, ResyncEvent
 from siteround.jobs.models import Job
 
 CHANNEL = "siteround_changes"
+SEND_NOTIFICATION = select(func.pg_notify(CHANNEL, bindparam("payload")))
 
 
 def publish_notification(session: Session, notification: Notification) -> None:
-    session.execute(select(func.pg_notify(CHANNEL, notification.model_dump_json())))
+    session.execute(SEND_NOTIFICATION, {"payload": notification.model_dump_json()})
 
 
 def publish_company_change(session: Session, company_id: UUID) -> None:

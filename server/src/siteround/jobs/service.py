@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, RowMapping, select
+from sqlalchemy import ColumnElement, RowMapping, bindparam, select
 from sqlalchemy.orm import Session
 
 from siteround.errors import NotFoundError
@@ -14,6 +14,12 @@ from siteround.jobs.revisions import lock_jobs_for_reading
 from siteround.jobs.schemas import JobDocument, JobIndex, JobSnapshot, JobVersion, Writer
 from siteround.media.models import MediaFile
 from siteround.sync.epoch import check_epoch, get_epoch
+
+SELECT_JOB = (
+    select(Job)
+    .where(Job.member_id == bindparam("member_id"), Job.id == bindparam("job_id"))
+    .execution_options(populate_existing=True)
+)
 
 
 class JobNotFoundError(NotFoundError):
@@ -27,8 +33,7 @@ def is_visible_to_company(company_id: UUID) -> ColumnElement[bool]:
 
 def find_job(session: Session, member_id: UUID, job_id: UUID) -> Job | None:
     """Return the current state of a member's job, even if it is deleted."""
-    query = select(Job).where(Job.member_id == member_id, Job.id == job_id)
-    return session.scalar(query, execution_options={"populate_existing": True})
+    return session.scalar(SELECT_JOB, {"member_id": member_id, "job_id": job_id})
 
 
 def get_company_job(session: Session, company_id: UUID, member_id: UUID, job_id: UUID) -> Job:

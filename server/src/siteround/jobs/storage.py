@@ -54,7 +54,7 @@ def save_document(
     document: JobDocument,
     retained_stop_ids: Collection[UUID] = (),
 ) -> Job:
-    """Replace `job` by `document`, or create it. A return or a withdrawal is never undone."""
+    """Replace `job` by `document`, or create it. It undoes no assignment, return or withdrawal."""
     session = context.session
     if job is None:
         job = Job(
@@ -65,7 +65,8 @@ def save_document(
             previous_writer_revision=0,
         )
     columns = document.model_dump(exclude={"stops"}, by_alias=False)
-    columns["returned_at"] = job.returned_at or document.returned_at
+    for name in ("shared", "shared_from", "returned_at"):
+        columns[name] = getattr(job, name) or columns[name]
     for name, value in columns.items():
         setattr(job, name, value)
     job.is_purged = False

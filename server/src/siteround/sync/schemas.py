@@ -96,6 +96,8 @@ class PutPayload(EditPayload):
     def check_ids(self) -> Self:
         if self.job.id != self.job_id:
             raise ValueError("job.id must equal jobId")
+        if len(self.job.stops) + len(self.retained_stop_ids) > MAX_STOPS_PER_JOB:
+            raise ValueError(f"a job has at most {MAX_STOPS_PER_JOB} stops")
         if {stop.id for stop in self.job.stops}.intersection(self.retained_stop_ids):
             raise ValueError("retainedStopIds must not name a stop of job.stops")
         return self

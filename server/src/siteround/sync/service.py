@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from pydantic import TypeAdapter, ValidationError
-from sqlalchemy import insert, select
+from sqlalchemy import bindparam, insert, select
 from sqlalchemy.orm import Session
 
 from siteround.devices.models import Device
@@ -27,6 +27,12 @@ from siteround.sync.schemas import (
 
 ITEM_ADAPTER: TypeAdapter[OutboxItem] = TypeAdapter(OutboxItem)
 
+# Every status change runs these statements, so they are built only once.
+SELECT_APPLIED_ITEMS = select(AppliedItem.id, AppliedItem.revision).where(
+    AppliedItem.member_id == bindparam("member_id"), AppliedItem.id.in_(bindparam("item_ids"))
+)
+INSERT_APPLIED_ITEM = insert(AppliedItem)
+
 
 def validate_item(item: OutboxItem | InvalidItem) -> OutboxItem:
     """Validate an invalid item again, because the request's union discards the reason."""
@@ -46,9 +52,7 @@ class Batch:
     def __init__(self, context: WriteContext, item_ids: list[UUID]) -> None:
         self.context = context
         applied_items = context.session.execute(
-            select(AppliedItem.id, AppliedItem.revision).where(
-                AppliedItem.member_id == context.owner.id, AppliedItem.id.in_(item_ids)
-            )
+            SELECT_APPLIED_ITEMS, {"member_id": context.owner.id, "item_ids": item_ids}
         )
         self.revisions_by_item_id = {item.id: item.revision for item in applied_items}
         # The phone must act on these results first, so they also answer the job's later items.
@@ -79,11 +83,8 @@ class Batch:
             result = ConflictResult(id=item.id, status="conflict", server_copy=None)
             self.blocking_results_by_job_id[job_id] = result
             return result.model_copy(update={"server_copy": load_snapshot(session, error.job)})
-        session.execute(
-            insert(AppliedItem).values(
-                member_id=self.context.owner.id, id=item.id, revision=revision
-            )
-        )
+        row = {"member_id": self.context.owner.id, "id": item.id, "revision": revision}
+        session.connection().execute(INSERT_APPLIED_ITEM, row)
         self.revisions_by_item_id[item.id] = revision
         return self._build_accepted_result(item.id)
 
