@@ -53,6 +53,10 @@ function buildViteCommand(
       PANEL_API_URL: config.urls.panel,
       MAP_PAGE_DIRECTORY: getBuildDirectory(config, 'map'),
       VITE_CONSOLE_URL: config.urls.console,
+      // Vite allows one process per cache directory, and test runs overlap.
+      ...(!config.watchesSources && {
+        BUNDLER_CACHE_DIRECTORY: path.join(config.dataDirectory, 'vite'),
+      }),
     },
   };
 }

@@ -14,6 +14,7 @@ const {
   API_URL = 'http://127.0.0.1:8000',
   PANEL_API_URL = 'http://127.0.0.1:8001',
   MAP_PAGE_DIRECTORY = path.join(import.meta.dirname, '../../map/dist'),
+  BUNDLER_CACHE_DIRECTORY = '../node_modules/.vite/preview',
 } = process.env;
 
 function createProxy(
@@ -40,7 +41,7 @@ function serveMapPage({ middlewares }: { middlewares: Connect.Server }): void {
 export default defineConfig(({ command }) =>
   mergeConfig(createReactNativeWebConfig(command === 'serve'), {
     root: path.dirname(import.meta.dirname),
-    cacheDir: '../node_modules/.vite/preview',
+    cacheDir: BUNDLER_CACHE_DIRECTORY,
     plugins: [
       {
         name: 'map-page',
