@@ -42,7 +42,7 @@ function StopRowContent({
     getShortAddress(stop.place),
     stop.statusReason
       ? t(`common.statusReason.${stop.statusReason}`)
-      : formatWindow(stop),
+      : !late && formatWindow(stop),
   ]);
   const timeDetails = joinDetails([
     status !== 'pending' && t(`common.stopStatus.${status}`),

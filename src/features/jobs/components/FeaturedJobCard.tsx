@@ -1,4 +1,4 @@
-import { faEllipsis } from '@fortawesome/free-solid-svg-icons/faEllipsis';
+import { faEllipsisVertical } from '@fortawesome/free-solid-svg-icons/faEllipsisVertical';
 import { faFlagCheckered } from '@fortawesome/free-solid-svg-icons/faFlagCheckered';
 import { faLocationArrow } from '@fortawesome/free-solid-svg-icons/faLocationArrow';
 import { faMap } from '@fortawesome/free-solid-svg-icons/faMap';
@@ -93,19 +93,22 @@ function LoadedCard({
         {hasStops && (
           <ProgressBar label={progressText} fraction={doneCount / stopCount} />
         )}
-        <Button
-          icon={ICON_BY_STATE[state]}
-          label={t(`jobs.today.actions.${state}`)}
-          onPress={onPress}
-        />
+        <View style={styles.buttons}>
+          <Button
+            icon={ICON_BY_STATE[state]}
+            label={t(`jobs.today.actions.${state}`)}
+            onPress={onPress}
+            style={styles.primaryButton}
+          />
+          <IconButton
+            icon={faEllipsisVertical}
+            iconSize={16}
+            color="onSurfaceVariant"
+            label={`${t('common.moreActions')}: ${job.name}`}
+            onPress={() => onOpenMenu()}
+          />
+        </View>
       </View>
-      <IconButton
-        isFloating
-        icon={faEllipsis}
-        label={`${t('common.moreActions')}: ${job.name}`}
-        onPress={() => onOpenMenu()}
-        style={styles.menuButton}
-      />
     </Card>
   );
 }
@@ -136,5 +139,6 @@ const styles = StyleSheet.create({
   },
   leadingText: { flexGrow: 1, maxWidth: '100%' },
   footer: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
-  menuButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  buttons: { flexDirection: 'row', marginRight: -spacing.lg },
+  primaryButton: { flex: 1 },
 });
