@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { ArchiveScreen } from '../features/archive';
+import { RejectedChangesScreen } from '../features/company';
+import { ConflictScreen } from '../features/conflict';
 import { ExportScreen } from '../features/export';
 import {
   ImportJobFileScreen,
@@ -19,6 +21,7 @@ import {
   StopEditorScreen,
 } from '../features/jobs';
 import { RouteScreen } from '../features/route';
+import { SettingsScreen } from '../features/settings';
 import { MainTabs } from './MainTabs';
 import type { MainStackParamList } from './types';
 
@@ -43,6 +46,9 @@ export function MainStack(): ReactElement {
       <Stack.Screen name="ImportJobFile" component={ImportJobFileScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="Archive" component={ArchiveScreen} />
+      <Stack.Screen name="Conflict" component={ConflictScreen} />
+      <Stack.Screen name="RejectedChanges" component={RejectedChangesScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
     </Stack.Navigator>
   );
 }

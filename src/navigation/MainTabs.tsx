@@ -1,3 +1,4 @@
+import { faBuilding } from '@fortawesome/free-solid-svg-icons/faBuilding';
 import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
 import {
   type BottomTabNavigationOptions,
@@ -7,7 +8,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconDefinition } from '../components/ui';
+import { CompanyScreen } from '../features/company';
 import { JobsScreen } from '../features/jobs';
+import { useAppStore } from '../services/ServicesContext';
 import { useColors } from '../theme/ThemeContext';
 import { sizes, typography } from '../theme/tokens';
 import type { TabParamList } from './types';
@@ -34,8 +37,11 @@ export function MainTabs(): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isLinked = useAppStore(state => state.session !== null);
   return (
     <Tab.Navigator
+      // The tour and the saved jobs have the bar that leads to Link instead.
+      tabBar={isLinked ? undefined : () => null}
       screenOptions={{
         headerShown: false,
         tabBarAllowFontScaling: false,
@@ -48,6 +54,11 @@ export function MainTabs(): ReactElement {
         name="Jobs"
         component={JobsScreen}
         options={createTabOptions(t('common.tabs.jobs'), faRoute)}
+      />
+      <Tab.Screen
+        name="Company"
+        component={CompanyScreen}
+        options={createTabOptions(t('common.tabs.company'), faBuilding)}
       />
     </Tab.Navigator>
   );

@@ -1,3 +1,4 @@
+import { faCompass } from '@fortawesome/free-solid-svg-icons/faCompass';
 import { faHourglassHalf } from '@fortawesome/free-solid-svg-icons/faHourglassHalf';
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import type { ReactElement } from 'react';
@@ -14,7 +15,19 @@ export function AccessBanner(): ReactElement | null {
       computePermissions(session, company).readOnlyReason,
   );
   const contractState = useAppStore(state => state.company?.contractState);
+  // Without a member, jobs are reachable only through the tour.
+  const isTour = useAppStore(state => state.member === null);
 
+  if (isTour) {
+    return (
+      <Banner
+        tone="primary"
+        icon={faCompass}
+        title={t('access.tour.title')}
+        message={t('access.tour.message')}
+      />
+    );
+  }
   if (readOnlyReason) {
     return (
       <Banner

@@ -3,6 +3,10 @@ export const access = {
     title: "Your company's contract has ended",
     message: 'Everything still works for a few days. Tell your administrator.',
   },
+  tour: {
+    title: "You're looking at sample jobs",
+    message: 'Open the route and its stops. Link this phone to plan your own.',
+  },
   readOnly: {
     unlinked: {
       title: "Read-only: this phone isn't linked",

@@ -6,6 +6,10 @@ export const access: KoreanStrings<typeof english> = {
     title: '회사 계약 기간이 끝났어요',
     message: '며칠 동안은 계속 사용할 수 있어요. 관리자에게 알려 주세요.',
   },
+  tour: {
+    title: '예시 작업을 보고 있어요',
+    message: '경로와 방문지를 열어 보세요. 연결하면 직접 계획할 수 있어요.',
+  },
   readOnly: {
     unlinked: {
       title: '읽기 전용: 연결되지 않은 휴대폰이에요',

@@ -1,0 +1,2 @@
+export { CompanyScreen } from './screens/CompanyScreen';
+export { RejectedChangesScreen } from './screens/RejectedChangesScreen';

@@ -1,0 +1,3 @@
+export { useIncomingLinkCode } from './hooks/useIncomingLinkCode';
+export { LinkScreen } from './screens/LinkScreen';
+export { SavedJobsScreen } from './screens/SavedJobsScreen';

@@ -1,0 +1,2 @@
+export { GuideScreen } from './screens/GuideScreen';
+export { TourScreen } from './screens/TourScreen';

@@ -1,0 +1,24 @@
+import { type ReactElement, useState } from 'react';
+import type { UnlinkedScreenProps } from '../../../navigation/types';
+import { useServices } from '../../../services/ServicesContext';
+import { GuideScreenView } from './GuideScreen.view';
+
+export function GuideScreen({
+  navigation,
+}: UnlinkedScreenProps<'Guide'>): ReactElement {
+  const { settings } = useServices();
+  const [pageIndex, setPageIndex] = useState(0);
+
+  function finishGuide(): void {
+    settings.setState({ hasSeenGuide: true });
+    navigation.navigate('Link');
+  }
+
+  return (
+    <GuideScreenView
+      pageIndex={pageIndex}
+      onPageChange={setPageIndex}
+      onFinish={finishGuide}
+    />
+  );
+}
