@@ -5,8 +5,8 @@ import type { ApiClient } from '../api/client';
 import { fetchTravelMatrix } from '../api/geo';
 import { useConfirm } from '../components/ui';
 import type { TravelMatrix } from '../domain/geo/types';
-import { getRoutePlaces } from '../domain/job/legs';
 import type { Job } from '../domain/job/types';
+import { getMatrixPlaces } from '../domain/optimizer/jobProblem';
 import {
   hasRoadTimedOrder,
   optimizeJob,
@@ -34,26 +34,29 @@ export interface OptimizeControls {
 }
 
 /** Resolves with null when the request fails, times out or is aborted. */
-async function fetchRoadMatrix(
+function fetchRoadMatrix(
   api: ApiClient,
   job: Job,
   signal: AbortSignal,
 ): Promise<TravelMatrix | null> {
-  const places = getRoutePlaces(job);
+  const places = getMatrixPlaces(job);
   const controller = new AbortController();
-  const abortRequest = (): void => controller.abort();
-  const timer = setTimeout(
-    abortRequest,
-    MATRIX_TIMEOUT_MS + MATRIX_TIMEOUT_PER_PLACE_MS * places.length,
-  );
-  signal.addEventListener('abort', abortRequest);
-  try {
-    return await fetchTravelMatrix(api, places, controller.signal);
-  } catch {
-    return null;
-  } finally {
+  let timer: ReturnType<typeof setTimeout>;
+  return new Promise<TravelMatrix | null>(resolve => {
+    const resolveWithNull = (): void => resolve(null);
+    timer = setTimeout(
+      resolveWithNull,
+      MATRIX_TIMEOUT_MS + MATRIX_TIMEOUT_PER_PLACE_MS * places.length,
+    );
+    signal.addEventListener('abort', resolveWithNull);
+    fetchTravelMatrix(api, places, controller.signal).then(
+      resolve,
+      resolveWithNull,
+    );
+  }).finally(() => {
     clearTimeout(timer);
-  }
+    controller.abort();
+  });
 }
 
 export function useOptimizeJob(job: Job): OptimizeControls {

@@ -14,6 +14,24 @@ export interface PlaceMatrix extends TravelMatrix {
   indexByPlace: Map<Place, number>;
 }
 
+/** Returns the route's places in order. A round trip lists its start once. */
+export function getMatrixPlaces(job: Job): Place[] {
+  return [...new Set(getRoutePlaces(job))];
+}
+
+/** `roadMatrix` covers `getMatrixPlaces(job)`. Null gives a matrix with no cells. */
+export function createPlaceMatrix(
+  job: Job,
+  roadMatrix: TravelMatrix | null,
+): PlaceMatrix {
+  return {
+    ...(roadMatrix ?? { durations: [], distances: [] }),
+    indexByPlace: new Map(
+      getMatrixPlaces(job).map((place, index) => [place, index]),
+    ),
+  };
+}
+
 /** Returns the stops whose order Optimize may change. */
 export function getMovableStops(job: Job): Stop[] {
   return job.manualOrder

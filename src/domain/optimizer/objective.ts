@@ -8,25 +8,41 @@ export function getInputOrder(problem: RoutingProblem): number[] {
   return problem.dwellTimes.map((_, node) => node).slice(1);
 }
 
-/** Simulates the day in `order`, which lists the stop nodes without node 0. */
+/**
+ * Returns the arrival at each node; that of node 0 is the finish time. `order`
+ * lists the stop nodes without node 0.
+ */
+export function computeArrivals(
+  { durations, dwellTimes, windowStarts }: RoutingProblem,
+  order: number[],
+): Float64Array {
+  const arrivals = new Float64Array(durations.length);
+  let origin = 0;
+  let departure = 0;
+  for (const node of [...order, 0]) {
+    arrivals[node] = departure + durations[origin][node];
+    departure = Math.max(arrivals[node], windowStarts[node]) + dwellTimes[node];
+    origin = node;
+  }
+  return arrivals;
+}
+
 export function evaluateOrder(
   problem: RoutingProblem,
   order: number[],
 ): Objective {
-  const { durations, dwellTimes, windowStarts, windowEnds } = problem;
+  const { durations, windowStarts, windowEnds, waitWeight } = problem;
+  const arrivals = computeArrivals(problem, order);
   const objective = { lateCount: 0, lateness: 0, cost: 0 };
   let origin = 0;
-  let departure = 0;
   for (const node of [...order, 0]) {
-    const travel = durations[origin][node];
-    const arrival = departure + travel;
-    const wait = Math.max(0, windowStarts[node] - arrival);
+    const arrival = arrivals[node];
     if (arrival > windowEnds[node]) {
       objective.lateCount += 1;
       objective.lateness += arrival - windowEnds[node];
     }
-    objective.cost += travel + problem.waitWeight * wait;
-    departure = arrival + wait + dwellTimes[node];
+    const wait = Math.max(0, windowStarts[node] - arrival);
+    objective.cost += durations[origin][node] + waitWeight * wait;
     origin = node;
   }
   return objective;
@@ -40,4 +56,19 @@ export function isBetterObjective(a: Objective, b: Objective): boolean {
     return a.lateness < b.lateness;
   }
   return a.cost < b.cost - EPSILON;
+}
+
+/** Returns the first of the best orders. */
+export function selectBestOrder(
+  problem: RoutingProblem,
+  orders: number[][],
+): number[] {
+  return orders.reduce((best, order) =>
+    isBetterObjective(
+      evaluateOrder(problem, order),
+      evaluateOrder(problem, best),
+    )
+      ? order
+      : best,
+  );
 }

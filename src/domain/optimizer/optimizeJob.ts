@@ -13,6 +13,7 @@ import { computeSchedule } from '../schedule/computeSchedule';
 import type { Schedule } from '../schedule/types';
 import {
   buildJobProblem,
+  createPlaceMatrix,
   getLeadingStops,
   getMovableStops,
   type PlaceMatrix,
@@ -75,7 +76,7 @@ function countLateStops(schedule: Schedule): number {
 }
 
 /**
- * Returns `job` in its best order. `roadMatrix` covers `getRoutePlaces(job)`;
+ * Returns `job` in its best order. `roadMatrix` covers `getMatrixPlaces(job)`;
  * without it, and for its null cells, the straight-line estimate applies.
  */
 export function* optimizeJob(
@@ -83,12 +84,7 @@ export function* optimizeJob(
   roadMatrix: TravelMatrix | null,
   now: Date,
 ): Task<OptimizedJob> {
-  const matrix: PlaceMatrix = {
-    ...(roadMatrix ?? { durations: [], distances: [] }),
-    indexByPlace: new Map(
-      getRoutePlaces(job).map((place, index) => [place, index]),
-    ),
-  };
+  const matrix = createPlaceMatrix(job, roadMatrix);
   const originalJob = assignMatrixLegs(job, matrix);
   const unchanged: OptimizedJob = {
     job: markJobPlanned(roadMatrix ? originalJob : job),

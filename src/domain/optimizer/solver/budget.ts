@@ -26,6 +26,10 @@ export function createBudget(stopCount: number): Budget {
   return { spent: 0, total, stepEnd: WORK_PER_STEP };
 }
 
+export function getRemainingWork(budget: Budget): number {
+  return budget.total - budget.spent;
+}
+
 export function isStepOver(budget: Budget): boolean {
   return budget.spent >= budget.stepEnd;
 }

@@ -5,6 +5,7 @@ import { getInputOrder } from '../objective';
 import type { RoutingProblem, Task } from '../types';
 import { type Budget, finishStep } from './budget';
 import { refreshTimeCost, type Search } from './search';
+import { createSubproblem } from './subproblem';
 
 const ROUND_COUNT = 5;
 /** Merging only the closest pairs in each round keeps the groups compact. */
@@ -80,28 +81,6 @@ function applyMerge(
   );
 }
 
-function* selectNodes(
-  problem: RoutingProblem,
-  nodes: number[],
-  budget: Budget,
-): Task<RoutingProblem> {
-  const selectValues = (values: ArrayLike<number>): number[] =>
-    nodes.map(node => values[node]);
-  const durations: Float64Array[] = [];
-  for (const node of nodes) {
-    durations.push(new Float64Array(selectValues(problem.durations[node])));
-    budget.spent += nodes.length;
-    yield finishStep(budget);
-  }
-  return {
-    durations,
-    dwellTimes: selectValues(problem.dwellTimes),
-    windowStarts: selectValues(problem.windowStarts),
-    windowEnds: selectValues(problem.windowEnds),
-    waitWeight: problem.waitWeight,
-  };
-}
-
 export function* coarsenProblem(
   original: RoutingProblem,
   budget: Budget,
@@ -135,7 +114,7 @@ export function* coarsenProblem(
     stops = stops.filter(stop => !mergedStops.has(stop));
   }
   const originalNodes = [0, ...stops];
-  const problem = yield* selectNodes(merged, originalNodes, budget);
+  const problem = yield* createSubproblem(merged, originalNodes, budget);
   return { problem, originalNodes, merges };
 }
 

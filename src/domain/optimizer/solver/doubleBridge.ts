@@ -15,9 +15,6 @@ export function applyDoubleBridge(search: Search): void {
     MAX_SEGMENT_LENGTH,
     Math.floor((nodeCount - 1) / 3),
   );
-  if (maxLength === 0) {
-    return;
-  }
 
   const tails: number[] = [];
   let node = random.getInteger(nodeCount);

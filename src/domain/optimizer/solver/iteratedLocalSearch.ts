@@ -17,6 +17,9 @@ const INITIAL_THRESHOLD_IN_ARCS = 1.3;
 const DOUBLE_BRIDGE_SHARE_WITH_WINDOWS = 0.35;
 const DOUBLE_BRIDGE_SHARE_WITHOUT_WINDOWS = 0.8;
 const LATE_STOP_RUIN_SHARE = 0.5;
+const MAX_REMOVED_WITH_TIME_WARP = 18;
+/** Without time warp, each insertion simulates the rest of the tour. */
+const MAX_REMOVED_WITHOUT_TIME_WARP = 5;
 
 interface Iteration {
   perturbTour(): void;
@@ -29,11 +32,17 @@ interface Iteration {
 function createIteration(search: Search, acceptedTour: Tour): Iteration {
   const { problem, tour, penalty, activeTails, random, budget } = search;
   const { improveByAnyMove } = createLocalSearch(search);
-  const { removeStopsAround, reinsertNextStop } = createRuinAndRecreate(search);
+  const { removeStopsAround, reinsertStop } = createRuinAndRecreate(
+    search,
+    penalty.usesTimeWarp
+      ? MAX_REMOVED_WITH_TIME_WARP
+      : MAX_REMOVED_WITHOUT_TIME_WARP,
+  );
   const stopCount = problem.durations.length - 1;
   const doubleBridgeShare = search.hasWindows
     ? DOUBLE_BRIDGE_SHARE_WITH_WINDOWS
     : DOUBLE_BRIDGE_SHARE_WITHOUT_WINDOWS;
+  let removedStops: number[] = [];
   let lateStops = findLateStops(search);
   let iterationCount = 0;
   let onTimeCount = 0;
@@ -74,14 +83,18 @@ function createIteration(search: Search, acceptedTour: Tour): Iteration {
         lateStops.length > 0 &&
         random.getFraction() < LATE_STOP_RUIN_SHARE
       ) {
-        removeStopsAround(lateStops[random.getInteger(lateStops.length)]);
+        removedStops = removeStopsAround(
+          lateStops[random.getInteger(lateStops.length)],
+        );
       } else {
-        removeStopsAround(1 + random.getInteger(stopCount));
+        removedStops = removeStopsAround(1 + random.getInteger(stopCount));
       }
     },
 
     continueRepair() {
-      if (reinsertNextStop()) {
+      const stop = removedStops.pop();
+      if (stop !== undefined) {
+        reinsertStop(stop);
         return true;
       }
       let tail = activeTails.popNode();

@@ -1,4 +1,3 @@
-import type { RoutingProblem } from '../types';
 import type { Search } from './search';
 
 /** Returns the tour's late stops. A late return counts for the last stop. */
@@ -29,29 +28,4 @@ export function findLateStops({
   } while (node !== 0);
   budget.spent += dwellTimes.length;
   return lateStops;
-}
-
-/**
- * Moves each stop that would be late to the end of `order`, where it cannot
- * delay the stops that can still be on time.
- */
-export function deferLateStops(
-  { durations, dwellTimes, windowStarts, windowEnds }: RoutingProblem,
-  order: number[],
-): number[] {
-  const onTimeStops: number[] = [];
-  const deferredStops: number[] = [];
-  let origin = 0;
-  let departure = 0;
-  for (const stop of order) {
-    const arrival = departure + durations[origin][stop];
-    if (arrival > windowEnds[stop]) {
-      deferredStops.push(stop);
-    } else {
-      onTimeStops.push(stop);
-      departure = Math.max(arrival, windowStarts[stop]) + dwellTimes[stop];
-      origin = stop;
-    }
-  }
-  return [...onTimeStops, ...deferredStops];
 }

@@ -38,16 +38,19 @@ function selectBetterHalf(tours: Tour[]): Tour[] {
     .slice(0, Math.ceil(tours.length / 2));
 }
 
-/** Returns the most promising tour once `budget.spent` reaches `workLimit`. */
+/**
+ * Returns the most promising tour once `budget.spent` reaches `workLimit`, or
+ * after the first round if that finds no on-time tour.
+ */
 export function* runMultiStart(search: Search, workLimit: number): Task<Tour> {
   let tours = yield* buildStartTours(search);
   const roundCount = Math.ceil(Math.log2(START_COUNT));
   const roundWork = (workLimit - search.budget.spent) / roundCount;
-  while (tours.length > 1) {
+  do {
     for (const tour of tours) {
       yield* runIteratedLocalSearch(search, tour, roundWork / tours.length);
     }
     tours = selectBetterHalf(tours);
-  }
+  } while (tours.length > 1 && search.bestTour);
   return tours[0];
 }

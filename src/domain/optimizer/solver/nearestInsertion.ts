@@ -46,17 +46,18 @@ export function* getNearestFirstSequence({
   return sequence;
 }
 
-/** Builds a new tour by inserting the stops of `sequence` one at a time. */
+/** Builds a tour from `initialOrder` by inserting the stops of `sequence`. */
 export function* buildTourByInsertion(
   search: Search,
   sequence: number[],
+  initialOrder: number[] = [],
 ): Task<void> {
   const insertCheapest = createCheapestInsertion(search);
-  const tails = new Int32Array([0, ...sequence]);
-  search.editor.setOrder([]);
+  const tails = new Int32Array([0, ...initialOrder, ...sequence]);
+  search.editor.setOrder(initialOrder);
   refreshTimeCost(search);
-  for (let routedCount = 1; routedCount < tails.length; routedCount++) {
-    insertCheapest(tails[routedCount], tails, routedCount);
+  for (let index = initialOrder.length + 1; index < tails.length; index++) {
+    insertCheapest(tails[index], tails, index);
     if (isStepOver(search.budget)) {
       yield finishStep(search.budget);
     }

@@ -12,6 +12,11 @@ export const TIME_WARP_PENALTY: Readonly<Penalty> = {
   perTimeUnit: 2,
 };
 
+export const HARD_WINDOW_PENALTY: Readonly<Penalty> = {
+  ...TIME_WARP_PENALTY,
+  perTimeUnit: 1e15,
+};
+
 /** Weights so far apart that one sum ranks tours as `Objective` does. */
 export const EXACT_PENALTY: Readonly<Penalty> = {
   usesTimeWarp: false,

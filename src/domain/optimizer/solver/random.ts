@@ -14,9 +14,9 @@ export interface Random {
  * A multiplicative congruential generator with a fixed seed. It uses only exact
  * arithmetic, so every JavaScript engine produces the same sequence.
  */
-export function createRandom(seed: number = SEED): Random {
+export function createRandom(): Random {
   // The state must be odd.
-  let state = seed * 2 + 1;
+  let state = SEED * 2 + 1;
 
   function getFraction(): number {
     state = Math.imul(state, MULTIPLIER);

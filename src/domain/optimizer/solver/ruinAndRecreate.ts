@@ -7,27 +7,31 @@ import type { Search } from './search';
 import { UNROUTED } from './tour';
 
 const MIN_REMOVED_COUNT = 2;
-const MAX_REMOVED_COUNT = 18;
 const MAX_STRING_LENGTH = 15;
 const INSERTION_NEIGHBOR_COUNT = 8;
 
 interface RuinAndRecreate {
-  removeStopsAround(centerStop: number): void;
-  /** Returns false when every removed stop is back in the tour. */
-  reinsertNextStop(): boolean;
+  /** Returns the removed stops in random order. */
+  removeStopsAround(centerStop: number): number[];
+  reinsertStop(stop: number): void;
 }
 
-export function createRuinAndRecreate(search: Search): RuinAndRecreate {
+export function createRuinAndRecreate(
+  search: Search,
+  maxRemovedCount: number,
+): RuinAndRecreate {
   const { tour, editor, evaluator, activeTails, random, budget } = search;
   const { successors, predecessors } = search.neighbors;
   const { next, previous } = tour;
   const insertCheapest = createCheapestInsertion(search);
-  const neighborCount = Math.min(INSERTION_NEIGHBOR_COUNT, next.length - 1);
-  const tails = new Int32Array(2 * neighborCount + 1);
-  const removedStops: number[] = [];
+  const tails = new Int32Array(2 * INSERTION_NEIGHBOR_COUNT + 1);
 
-  /** Removes up to `length` consecutive stops that include `member`. */
-  function removeString(member: number, length: number): void {
+  /** Moves up to `length` consecutive stops, with `member`, to `removedStops`. */
+  function removeString(
+    member: number,
+    length: number,
+    removedStops: number[],
+  ): void {
     let tail = previous[member];
     for (
       let shift = random.getInteger(length);
@@ -43,10 +47,11 @@ export function createRuinAndRecreate(search: Search): RuinAndRecreate {
     activeTails.pushNode(tail);
   }
 
-  function removeStopsAround(centerStop: number): void {
+  function removeStopsAround(centerStop: number): number[] {
+    const removedStops: number[] = [];
     const targetCount =
       MIN_REMOVED_COUNT +
-      random.getInteger(MAX_REMOVED_COUNT - MIN_REMOVED_COUNT + 1);
+      random.getInteger(maxRemovedCount - MIN_REMOVED_COUNT + 1);
     const nearbyNodes = successors[centerStop].byDuration;
     let node = centerStop;
     for (
@@ -59,12 +64,12 @@ export function createRuinAndRecreate(search: Search): RuinAndRecreate {
           MAX_STRING_LENGTH,
           targetCount - removedStops.length,
         );
-        removeString(node, 1 + random.getInteger(maxLength));
+        removeString(node, 1 + random.getInteger(maxLength), removedStops);
       }
       node = nearbyNodes[index];
     }
-    random.shuffleItems(removedStops);
     tour.timeCost = evaluator.evaluateTour();
+    return random.shuffleItems(removedStops);
   }
 
   /** Fills `tails` with the last arc and the arcs beside the stop's neighbors. */
@@ -72,7 +77,7 @@ export function createRuinAndRecreate(search: Search): RuinAndRecreate {
     const origins = predecessors[stop].byScore;
     const destinations = successors[stop].byScore;
     let tailCount = 0;
-    for (let index = 0; index < neighborCount; index++) {
+    for (let index = 0; index < INSERTION_NEIGHBOR_COUNT; index++) {
       const origin = origins[index];
       const destination = destinations[index];
       if (next[origin] !== UNROUTED) {
@@ -83,20 +88,15 @@ export function createRuinAndRecreate(search: Search): RuinAndRecreate {
       }
     }
     tails[tailCount++] = previous[0];
-    budget.spent += 4 * CALL_WORK + neighborCount;
+    budget.spent += 4 * CALL_WORK + INSERTION_NEIGHBOR_COUNT;
     return tailCount;
   }
 
-  function reinsertNextStop(): boolean {
-    const stop = removedStops.pop();
-    if (stop === undefined) {
-      return false;
-    }
+  function reinsertStop(stop: number): void {
     insertCheapest(stop, tails, collectTails(stop));
     activeTails.pushNode(previous[stop]);
     activeTails.pushNode(stop);
-    return true;
   }
 
-  return { removeStopsAround, reinsertNextStop };
+  return { removeStopsAround, reinsertStop };
 }
