@@ -28,18 +28,22 @@ export interface Camera {
   setCenter(center: Coordinates, zoom?: number): void;
 }
 
-/** Crops `bounds` to a band of latitudes around the current or first stop. */
+/** Crops `bounds` to a band that contains the next stop, near the later ones. */
 function cropForPreview(bounds: LngLatBounds, { routes }: MapScene) {
-  const { pins, start } = routes[0];
-  const focus = pins.find(pin => pin.status === 'current') ?? pins[0] ?? start;
-  const height = (bounds.getNorth() - bounds.getSouth()) * PREVIEW_FRACTION;
-  const south = Math.max(
-    bounds.getSouth(),
-    Math.min(focus.lat - height / 2, bounds.getNorth() - height),
+  const latitudes = routes[0].pins
+    .filter(({ status }) => status === 'current' || status === 'pending')
+    .map(pin => pin.lat);
+  const nextLat = latitudes[0] ?? bounds.getCenter().lat;
+  const meanOffset = latitudes.reduce(
+    (sum, lat) => sum + (lat - nextLat) / latitudes.length,
+    0,
   );
+  const radius =
+    ((bounds.getNorth() - bounds.getSouth()) * PREVIEW_FRACTION) / 2;
+  const centerLat = nextLat + Math.max(-radius, Math.min(meanOffset, radius));
   return new LngLatBounds(
-    [bounds.getWest(), south],
-    [bounds.getEast(), south + height],
+    [bounds.getWest(), centerLat - radius],
+    [bounds.getEast(), centerLat + radius],
   );
 }
 

@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
+    rowGap: spacing.xs,
     paddingVertical: spacing.xs,
   },
   chip: { minWidth: '48.5%' },

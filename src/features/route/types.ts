@@ -10,7 +10,7 @@ export interface RouteState {
   schedule: Schedule;
   phase: RoutePhase;
   canEdit: boolean;
-  isFocused: boolean;
+  isScreenActive: boolean;
   isOnline: boolean;
   isLoadingRoadLegs: boolean;
   optimizeResult: OptimizeResult | null;

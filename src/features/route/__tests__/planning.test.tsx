@@ -60,6 +60,21 @@ it('opens the editor from the menu', async () => {
   expect(getCurrentRoute().name).toBe('JobEditor');
 });
 
+it.each([
+  [true, 1],
+  [false, 0],
+])(
+  'with scope.export %s, offers %i Export action',
+  async (canExport, count) => {
+    const company = buildCompany({ scope: { export: canExport } });
+    await renderRoute(buildCityJob(), { company });
+
+    await pressButton('More actions');
+
+    expect(screen.queryAllByLabelText(/^Export/)).toHaveLength(count);
+  },
+);
+
 it('opens the driving view without starting the job', async () => {
   const { getStoredJob } = await renderRoute(buildCityJob());
 

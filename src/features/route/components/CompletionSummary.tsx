@@ -6,11 +6,15 @@ import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '../../../components/common/joinDetails';
 import { Button, IconTile, Text } from '../../../components/ui';
 import { getEndPlace } from '../../../domain/job/legs';
+import type { Job, StopStatus } from '../../../domain/job/types';
 import { useFormatter } from '../../../i18n/FormatterContext';
 import { sizes, spacing } from '../../../theme/tokens';
-import { countOutcomes } from '../countOutcomes';
 import type { RouteProps } from '../types';
 import { RouteStats } from './RouteStats';
+
+function countStops({ stops }: Job, status: StopStatus): number {
+  return stops.filter(stop => stop.status === status).length;
+}
 
 export function CompletionSummary({
   state: { job, schedule },
@@ -18,7 +22,9 @@ export function CompletionSummary({
 }: RouteProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance, formatDuration } = useFormatter();
-  const { doneCount, skippedCount, failedCount } = countOutcomes(job);
+  const doneCount = countStops(job, 'done');
+  const skippedCount = countStops(job, 'skipped');
+  const failedCount = countStops(job, 'failed');
   const endPlace = getEndPlace(job);
   const details = joinDetails([
     job.name,

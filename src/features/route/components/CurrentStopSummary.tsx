@@ -2,7 +2,7 @@ import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { faHourglassHalf } from '@fortawesome/free-solid-svg-icons/faHourglassHalf';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { joinDetails } from '../../../components/common/joinDetails';
 import { Badge, Text, Touchable } from '../../../components/ui';
 import { getShortAddress } from '../../../domain/geo/shortAddress';
@@ -14,6 +14,9 @@ import { spacing } from '../../../theme/tokens';
 import type { RouteProps } from '../types';
 import { StopMenuButton } from './StopMenuButton';
 import { VisitButtons } from './VisitButtons';
+
+/** The ETA wraps below the stop's name rather than making it narrower. */
+const MIN_PLACE_WIDTH = 130;
 
 interface CurrentStopProps extends RouteProps {
   stop: Stop;
@@ -78,10 +81,11 @@ function StopHeading({ state, actions, stop }: CurrentStopProps): ReactElement {
   const { t } = useTranslation();
   const { formatDuration, formatScheduleTime } = useFormatter();
   const { arrivalTimeS, isEstimate, late } = state.schedule.stops[stop.seq];
+  const { fontScale } = useWindowDimensions();
   const dwellS = getDwellMin(stop, state.job.defaultDwellMin) * 60;
   return (
     <Touchable onPress={() => actions.openStop(stop)} style={styles.heading}>
-      <View style={styles.place}>
+      <View style={[styles.place, { flexBasis: MIN_PLACE_WIDTH * fontScale }]}>
         <Text variant="headline" numberOfLines={2}>
           {stop.place.label}
         </Text>
@@ -137,7 +141,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
-  place: { flexGrow: 1, flexBasis: '50%' },
+  place: { flexGrow: 1, flexShrink: 1 },
   arrival: { alignItems: 'flex-end' },
   badges: {
     flexDirection: 'row',

@@ -5,7 +5,7 @@ import { faWandMagicSparkles } from '@fortawesome/free-solid-svg-icons/faWandMag
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomBar, Button, ButtonRow } from '../../../components/ui';
-import { countOutcomes } from '../countOutcomes';
+import { selectStopsToCopy } from '../../../domain/job/copyJob';
 import type { RouteProps } from '../types';
 
 function PlanningButtons({ state, actions }: RouteProps): ReactElement {
@@ -31,8 +31,7 @@ function PlanningButtons({ state, actions }: RouteProps): ReactElement {
 
 function CompletionButton({ state, actions }: RouteProps): ReactElement {
   const { t } = useTranslation();
-  const { skippedCount, failedCount } = countOutcomes(state.job);
-  const count = skippedCount + failedCount;
+  const count = selectStopsToCopy(state.job, 'unfinished').length;
   return count > 0 ? (
     <Button
       icon={faCalendarPlus}

@@ -2,12 +2,13 @@ import { faListOl } from '@fortawesome/free-solid-svg-icons/faListOl';
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet } from '../../../components/ui';
+import { ActionSheet, type SheetAction } from '../../../components/ui';
 import { useFormatter } from '../../../i18n/FormatterContext';
 import { useEditActions } from '../hooks/useEditActions';
 import type { RouteProps } from '../types';
 
 interface RouteMenuProps extends RouteProps {
+  jobActions: SheetAction[];
   isOpen: boolean;
   onClose: () => void;
 }
@@ -15,6 +16,7 @@ interface RouteMenuProps extends RouteProps {
 export function RouteMenu({
   state,
   actions,
+  jobActions,
   ...sheetProps
 }: RouteMenuProps): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +31,7 @@ export function RouteMenu({
     <ActionSheet
       title={state.job.name}
       subtitle={formatDate(state.job.date)}
-      actions={[editorAction, ...editActions]}
+      actions={[editorAction, ...editActions, ...jobActions]}
       {...sheetProps}
     />
   );

@@ -73,7 +73,7 @@ export function RouteSheet({
     [state.job, state.phase],
   );
 
-  const handlesBackPress = layout.isExpanded && state.isFocused;
+  const handlesBackPress = layout.isExpanded && state.isScreenActive;
   useEffect(() => {
     if (handlesBackPress) {
       return BackHandler.addEventListener('hardwareBackPress', () => {

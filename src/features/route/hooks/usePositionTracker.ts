@@ -6,13 +6,13 @@ import { useDevicePermission } from '../../../hooks/useDevicePermission';
 import { usePlatform } from '../../../services/ServicesContext';
 import type { PositionTracker } from '../types';
 
-/** Watches the position while the screen is focused and access is granted. */
-export function usePositionTracker(isFocused: boolean): PositionTracker {
+/** Watches the position while the screen is active and access is granted. */
+export function usePositionTracker(isScreenActive: boolean): PositionTracker {
   const { t } = useTranslation();
   const { location } = usePlatform();
   const { status, requestAccess, openSettings } =
     useDevicePermission('location');
-  const isWatching = isFocused && status === 'granted';
+  const isWatching = isScreenActive && status === 'granted';
   const [lastPosition, setLastPosition] = useState<Coordinates | null>(null);
   const position = status === 'granted' ? lastPosition : null;
 

@@ -1,7 +1,13 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
-import { buildJob, buildPlace, buildStop } from '../../../../testing/builders';
+import {
+  buildCompany,
+  buildJob,
+  buildPlace,
+  buildStop,
+} from '../../../../testing/builders';
 import { buildCityJob, recordVisits } from '../../../../testing/cityJob';
 import { noop } from '../../../../testing/noop';
+import { JobBanners } from '../../../components/common/JobBanners';
 import { JobFallbackScreen } from '../../../components/common/JobFallbackScreen';
 import { moveStopToEnd } from '../../../domain/job/stopEdits';
 import type { Job } from '../../../domain/job/types';
@@ -52,7 +58,7 @@ function buildState(job: Job, overrides?: Partial<RouteState>): RouteState {
     schedule: computeSchedule(job),
     phase: getRoutePhase(job, false),
     canEdit: true,
-    isFocused: true,
+    isScreenActive: true,
     isOnline: true,
     isLoadingRoadLegs: false,
     optimizeResult: null,
@@ -134,11 +140,29 @@ export const ManyStops = createStory(largeJob);
 export const LongNames = createStory(
   recordVisits(longNameJob, ['done', 'done']),
 );
-export const ReadOnly = createStory(drivingJob, { canEdit: false });
 export const Offline = createStory(
   moveStopToEnd(cityJob, cityJob.stops[0].id),
   { isOnline: false },
 );
+
+export const ReadOnly: Story = {
+  args: {
+    state: buildState(drivingJob, { canEdit: false }),
+    banners: <JobBanners job={drivingJob} onOpenConflict={noop} />,
+  },
+  parameters: {
+    services: { company: buildCompany({ contractState: 'expired' }) },
+  },
+};
+
+export const Conflict: Story = {
+  args: {
+    state: buildState(drivingJob),
+    banners: (
+      <JobBanners job={{ syncState: 'conflict' }} onOpenConflict={noop} />
+    ),
+  },
+};
 
 export const LocationDenied: Story = {
   args: {
@@ -152,7 +176,13 @@ export const Menu: Story = {
   render: args => (
     <>
       <RouteScreenView {...args} />
-      <RouteMenu isOpen state={args.state} actions={actions} onClose={noop} />
+      <RouteMenu
+        isOpen
+        jobActions={[]}
+        state={args.state}
+        actions={actions}
+        onClose={noop}
+      />
     </>
   ),
 };

@@ -1,8 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
+import { JobBanners } from '../../../components/common/JobBanners';
 import { JobFallbackScreen } from '../../../components/common/JobFallbackScreen';
 import type { Job } from '../../../domain/job/types';
+import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useJob } from '../../../hooks/useJob';
+import { useJobActions } from '../../../hooks/useJobActions';
 import { useNavigationHandoff } from '../../../hooks/useNavigationHandoff';
 import { usePermissions } from '../../../hooks/usePermissions';
 import { useRoadLegs } from '../../../hooks/useRoadLegs';
@@ -31,14 +33,15 @@ function LoadedRouteScreen({
   const canEdit = usePermissions().canEdit && job.state !== 'archived';
   const isOnline = useAppStore(appState => appState.isOnline);
   const roadLegs = useRoadLegs(job);
-  const isFocused = useIsFocused();
-  const positionTracker = usePositionTracker(isFocused);
+  const isScreenActive = useIsScreenActive();
+  const positionTracker = usePositionTracker(isScreenActive);
   const { hasStarted, canLeaveNow, ...departureActions } = useDeparture(job);
   const { changeStopStatus, reasonSheet } = useStopStatus(jobId);
   const { openStopMenu, stopMenuSheet } = useStopMenu(job, changeStopStatus);
   const { navigationSheet, ...handoffActions } = useNavigationHandoff();
   const { optimizeResult, optimizeDialogs, ...optimizeActions } =
     useRouteOptimization(job, schedule);
+  const jobActions = useJobActions(job);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const state: RouteState = {
@@ -46,7 +49,7 @@ function LoadedRouteScreen({
     schedule,
     phase: getRoutePhase(job, hasStarted),
     canEdit,
-    isFocused,
+    isScreenActive,
     isOnline,
     isLoadingRoadLegs: roadLegs.isLoading,
     optimizeResult,
@@ -71,22 +74,29 @@ function LoadedRouteScreen({
       navigation.navigate('CopyJob', { jobId, stops: 'unfinished' }),
   };
 
+  const banners = (
+    <>
+      <JobBanners
+        job={job}
+        onOpenConflict={() => navigation.navigate('Conflict', { jobId })}
+      />
+      {canEdit && canLeaveNow && (
+        <LeaveNowBanner job={job} onLeaveNow={actions.leaveNow} />
+      )}
+    </>
+  );
   return (
     <>
       <RouteScreenView
         state={state}
         actions={actions}
         positionTracker={positionTracker}
-        banners={
-          canEdit &&
-          canLeaveNow && (
-            <LeaveNowBanner job={job} onLeaveNow={actions.leaveNow} />
-          )
-        }
+        banners={banners}
       />
       <RouteMenu
         state={state}
         actions={actions}
+        jobActions={jobActions}
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
       />
