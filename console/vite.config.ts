@@ -4,7 +4,8 @@ import { defineConfig } from 'vite';
 export default defineConfig({
   root: import.meta.dirname,
   base: '/console/',
-  cacheDir: '../node_modules/.vite/console',
+  cacheDir:
+    process.env.BUNDLER_CACHE_DIRECTORY ?? '../node_modules/.vite/console',
   plugins: [react()],
   server: {
     host: '127.0.0.1',

@@ -19,8 +19,6 @@ TASK_PACKAGES = [
     "siteround.media",
     "siteround.sync",
 ]
-# Replaces a task's arguments, which can hold codes and tokens, in the worker's log.
-REDACTED_ARGUMENTS = "{...}"
 
 
 def create_celery(settings: Settings) -> Celery:
@@ -45,6 +43,11 @@ def create_celery(settings: Settings) -> Celery:
     return celery
 
 
+def send_task(celery: Celery, task_name: str, arguments: dict[str, Any]) -> None:
+    # kwargsrepr keeps the arguments, which can hold codes and tokens, out of the worker's log.
+    celery.send_task(task_name, kwargs=arguments, kwargsrepr="{...}")
+
+
 class TaskQueue:
     """Sends tasks to the broker after the request's transaction commits."""
 
@@ -57,9 +60,7 @@ class TaskQueue:
         event.listen(
             self._session,
             "after_commit",
-            lambda _: self._celery.send_task(
-                task_name, kwargs=arguments, kwargsrepr=REDACTED_ARGUMENTS
-            ),
+            lambda _: send_task(self._celery, task_name, arguments),
             once=True,
         )
 

@@ -5,7 +5,7 @@ from siteround.mail.schemas import Language
 from siteround.mail.tasks import send_mail
 from siteround.runtime import open_transaction
 from siteround.settings import Settings
-from siteround.task_queue import REDACTED_ARGUMENTS
+from siteround.task_queue import send_task
 
 
 @shared_task
@@ -15,4 +15,4 @@ def send_password_reset(email: str, language: Language) -> None:
     with open_transaction(settings) as session:
         mail = create_password_reset_mail(session, email, language, settings)
     if mail is not None:
-        send_mail.s(**mail.model_dump()).set(kwargsrepr=REDACTED_ARGUMENTS).delay()
+        send_task(send_mail.app, send_mail.name, mail.model_dump())
