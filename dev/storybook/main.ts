@@ -41,6 +41,7 @@ const PREBUNDLED_LIBRARIES = [
   'react-native-toast-message',
   'react-native-uuid',
   'react-native-worklets',
+  'react-native-zoom-toolkit',
   'sql.js',
   'xlsx',
   'zod',

@@ -7,7 +7,7 @@ import type { Rolldown } from 'vite';
 
 const APP_SOURCE = /^(?!.*\/node_modules\/).*\/src\/.*\.tsx?$/;
 const LIBRARY_SOURCE =
-  /\/node_modules\/(react-native-(reanimated|worklets|gesture-handler|reorderable-list)|@gorhom\/bottom-sheet)\/.*\.js$/;
+  /\/node_modules\/(react-native-(reanimated|worklets|gesture-handler|reorderable-list|zoom-toolkit)|@gorhom\/bottom-sheet)\/.*\.js$/;
 
 /** Matches the directive, and the calls whose callbacks become worklets. */
 const WORKLET_SYNTAX =

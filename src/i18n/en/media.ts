@@ -1,1 +1,79 @@
-export const media = {};
+export const media = {
+  scopeOff: {
+    title: 'Adding photos and voice clips is off',
+    message: "Your company doesn't allow it. Existing ones stay here.",
+  },
+  denied: {
+    camera: 'Camera access is off',
+    photos: 'Photo access is off',
+    microphone: 'Microphone is off',
+  },
+  deleteMessage: "It's removed for your company too. This can't be undone.",
+  photos: {
+    title: 'Photos',
+    camera: 'Camera',
+    library: 'Library',
+    label: 'Photo {{number}}',
+    position: 'Photo {{number}} of {{total}}',
+    previous: 'Previous photo',
+    next: 'Next photo',
+    delete: 'Delete photo',
+    cameraHint: 'Each photo is saved to this stop.',
+    saved_one: '{{count}} photo saved',
+    saved_other: '{{count}} photos saved',
+    finish: 'Done',
+    uploadFailed_one: "Photo {{numbers}} wasn't uploaded",
+    uploadFailed_other: "Photos {{numbers}} weren't uploaded",
+  },
+  clips: {
+    title: 'Voice clips',
+    label: 'Clip {{number}}',
+    empty: 'No voice clips',
+    record: 'Record',
+    play: 'Play clip {{number}}',
+    pause: 'Pause clip {{number}}',
+    delete: 'Delete clip {{number}}',
+    progress: 'Progress of clip {{number}}',
+    playbackFailed: "This clip couldn't be played.",
+  },
+  deleteTitle: { photo: 'Delete this photo?', voice: 'Delete this clip?' },
+  recording: {
+    label: 'Recording',
+    level: 'Microphone level',
+    stop: 'Stop and save',
+    startFailed: "The microphone isn't available. End any call and try again.",
+    saveFailed: "The clip couldn't be saved. Record it again.",
+    saved: {
+      requested: 'Voice clip saved',
+      interrupted: 'Recording stopped. The clip so far is saved.',
+      limit: 'Clip saved at the {{minutes}}-minute limit',
+    },
+  },
+  upload: {
+    queued: 'Waiting to upload',
+    offline: 'Waiting for signal',
+    wifi: 'Waiting for Wi-Fi',
+    uploading: 'Uploading',
+    done: 'Uploaded',
+    remote: 'On another phone',
+    failed: 'Upload failed',
+  },
+  uploadError: {
+    unreachable:
+      "Can't reach the company service. The upload retries by itself.",
+    media_not_allowed:
+      'Your company has turned uploads off. It stays on this phone.',
+    media_too_large: 'The file is too large to upload. It stays on this phone.',
+    unsupported_media:
+      "The company service can't read this file. It stays on this phone.",
+    other: "The company service didn't take it. The upload retries by itself.",
+  },
+  retry: 'Retry',
+  retryUpload: 'Retry upload',
+  downloadError: {
+    unreachable: "This isn't on your phone yet. Connect to download it.",
+    notUploaded: "The phone that made this hasn't uploaded it yet.",
+  },
+  notDownloaded: 'Not downloaded',
+  retryDownload: 'Retry download',
+};
