@@ -1,4 +1,9 @@
-import { Paper, Table, VisuallyHidden } from '@mantine/core';
+import {
+  type MantineBreakpoint,
+  Paper,
+  Table,
+  VisuallyHidden,
+} from '@mantine/core';
 import type { Key, ReactElement, ReactNode } from 'react';
 import classes from './DataTable.module.css';
 
@@ -7,6 +12,8 @@ export interface Column<Row> {
   renderCell: (row: Row) => ReactNode;
   /** Aligns the cells right and shows the header to screen readers only. */
   isAction?: boolean;
+  /** Hides the column in a viewport narrower than this breakpoint. */
+  visibleFrom?: MantineBreakpoint;
 }
 
 export interface DataTableProps<Row> {
@@ -30,8 +37,8 @@ export function DataTable<Row extends { id: Key }>({
       <Table aria-label={label} className={classes.table}>
         <Table.Thead>
           <Table.Tr>
-            {columns.map(({ header, isAction }) => (
-              <Table.Th key={header} scope="col">
+            {columns.map(({ header, isAction, visibleFrom }) => (
+              <Table.Th key={header} visibleFrom={visibleFrom} scope="col">
                 {isAction ? <VisuallyHidden>{header}</VisuallyHidden> : header}
               </Table.Th>
             ))}
@@ -40,9 +47,10 @@ export function DataTable<Row extends { id: Key }>({
         <Table.Tbody>
           {rows.map(row => (
             <Table.Tr key={row.id}>
-              {columns.map(({ header, renderCell, isAction }) => (
+              {columns.map(({ header, renderCell, isAction, visibleFrom }) => (
                 <Table.Td
                   key={header}
+                  visibleFrom={visibleFrom}
                   className={isAction ? classes.actionCell : undefined}
                 >
                   {renderCell(row)}

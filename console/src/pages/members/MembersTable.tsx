@@ -40,7 +40,11 @@ export function MembersTable({
         </Group>
       ),
     },
-    { header: t('devices.title'), renderCell: member => member.deviceCount },
+    {
+      header: t('devices.title'),
+      visibleFrom: 'md',
+      renderCell: member => member.deviceCount,
+    },
     {
       header: t('devices.lastContact'),
       renderCell: ({ lastContactAt }) =>
