@@ -20,11 +20,15 @@ export function getRowGroup({ status, row }: ClassifiedRow): RowGroup {
   }
 }
 
+export function needsCorrection({ status }: ClassifiedRow): boolean {
+  return ['ambiguous', 'failed', 'invalid'].includes(status);
+}
+
 /** A row with a picked candidate stays at the top, so it does not jump away. */
 function needsAttention(row: ClassifiedRow): boolean {
   return row.status === 'ok'
     ? row.lookup.status !== 'ok' || row.duplicate !== undefined
-    : ['ambiguous', 'failed', 'invalid'].includes(row.status);
+    : needsCorrection(row);
 }
 
 /** Returns the rows to list: those that need attention, then the others. */

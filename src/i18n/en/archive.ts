@@ -12,9 +12,10 @@ export const archive = {
   },
   emptyTitle: 'Nothing archived yet',
   emptyMessage:
-    "Choose Archive in a job's menu to keep it here, behind the lock.",
+    "Choose Move to Archive in a job's menu to keep it here, behind the lock.",
   backToJobs: 'Back to jobs',
   progress: '{{doneCount}} of {{stopCount}} done',
+  view: 'View job',
   restore: 'Restore',
   restoreHint: 'Move it back to your jobs',
   restored: '“{{name}}” is back in your jobs',

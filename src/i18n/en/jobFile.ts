@@ -34,7 +34,7 @@ export const jobFile = {
     writing: 'Preparing the file',
     missing_one: "{{count}} file couldn't be downloaded",
     missing_other: "{{count}} files couldn't be downloaded",
-    missingMessage: "Try again when you're online, or share the job without.",
+    missingMessage: "Try again when you're online, or share the job as it is.",
     shareWithout: 'Share without them',
     failedTitle: "The job couldn't be exported",
     failedMessage: 'Nothing was shared. Try again.',

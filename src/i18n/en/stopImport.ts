@@ -92,7 +92,8 @@ export const stopImport = {
     invalid_coordinates: "“{{address}}” isn't a position. Is it swapped?",
     not_found: '“{{address}}” was not found',
     no_region: "“{{address}}” wasn't checked: your company has no address data",
-    far_from_start: "{{address}} is far from the job's start",
+    far_from_start:
+      "{{address}} is far from the job's start. Are the two swapped?",
     unreachable: "“{{address}}” wasn't checked: the service is unreachable",
   },
   rowStatuses: {
@@ -171,7 +172,7 @@ export const stopImport = {
   },
   scan: {
     title: 'Scan addresses',
-    introTitle: 'Read addresses from a photo',
+    introTitle: 'Scan a list of stops',
     introMessage:
       'Photograph a printed list or choose a screenshot. The text is read on this phone.',
     takePhoto: 'Take a photo',

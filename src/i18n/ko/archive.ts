@@ -17,6 +17,7 @@ export const archive: KoreanStrings<typeof english> = {
   emptyMessage: '작업 메뉴에서 보관을 선택하면 여기에 잠가 둘 수 있어요.',
   backToJobs: '작업 목록으로',
   progress: '{{stopCount}}곳 중 {{doneCount}}곳 완료',
+  view: '작업 보기',
   restore: '복원',
   restoreHint: '작업 목록으로 되돌려요',
   restored: '“{{name}}” 작업을 복원했어요',

@@ -91,7 +91,8 @@ export const stopImport: KoreanStrings<typeof english> = {
     not_found: '“{{address}}” 주소를 찾지 못했어요',
     no_region:
       '회사에 주소 데이터가 없어 “{{address}}” 주소를 확인하지 못했어요',
-    far_from_start: '{{address}} 위치가 출발지에서 너무 멀어요',
+    far_from_start:
+      '{{address}} 위치가 출발지에서 너무 멀어요. 위도와 경도의 순서를 확인하세요',
     unreachable:
       '서비스에 연결되지 않아 “{{address}}” 주소를 확인하지 못했어요',
   },

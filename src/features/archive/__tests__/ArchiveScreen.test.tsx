@@ -21,7 +21,7 @@ async function renderArchive({ result = 'success', ...options } = {}) {
     biometrics: { authenticateUser },
   };
   const rendered = await renderScreens(
-    { Archive: ArchiveScreen, Export: null, Route: null },
+    { Archive: ArchiveScreen, Export: null, JobEditor: null },
     [{ name: 'Archive' }],
     {
       platform,
@@ -63,15 +63,28 @@ describe('lock', () => {
     ).toBeNull();
   });
 
-  it('locks when another screen opens above it', async () => {
+  it('locks when another job opens above it', async () => {
     const { navigationRef } = await renderArchive();
     await screen.findByText('Old audit');
 
-    act(() => navigationRef.navigate('Route'));
+    act(() => navigationRef.navigate('JobEditor', { jobId: 'other-job' }));
     act(() => navigationRef.goBack());
 
     expect(screen.getByText('The Archive is locked')).toBeOnTheScreen();
   });
+
+  it.each(['View job', 'Export'])(
+    'closes the screen of %s in the background',
+    async actionName => {
+      const { setAppState, getCurrentRoute } = await renderArchive();
+      await chooseAction(actionName);
+
+      setAppState('background');
+
+      expect(getCurrentRoute().name).toBe('Archive');
+      expect(screen.getByText('The Archive is locked')).toBeOnTheScreen();
+    },
+  );
 
   it('prompts once when the passcode prompt sends the app to the background', async () => {
     let finishPrompt;

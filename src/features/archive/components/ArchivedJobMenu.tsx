@@ -1,5 +1,6 @@
 import { faArrowUpFromBracket } from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
 import { faBoxOpen } from '@fortawesome/free-solid-svg-icons/faBoxOpen';
+import { faEye } from '@fortawesome/free-solid-svg-icons/faEye';
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,6 +28,11 @@ export function ArchivedJobMenu({
   const { formatDate } = useFormatter();
   const { canEdit, canExport } = usePermissions();
   const sheetActions: (SheetAction | false)[] = [
+    {
+      icon: faEye,
+      label: t('archive.view'),
+      onPress: () => actions.viewJob(job),
+    },
     canEdit && {
       icon: faBoxOpen,
       label: t('archive.restore'),

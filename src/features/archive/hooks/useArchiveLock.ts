@@ -1,7 +1,8 @@
-import { useNavigationState } from '@react-navigation/native';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppStateListener } from '../../../hooks/useAppStateListener';
+import type { MainNavigation } from '../../../navigation/types';
 import type { AuthenticationResult } from '../../../platform/biometrics';
 import { usePlatform } from '../../../services/ServicesContext';
 
@@ -14,18 +15,17 @@ const STATUS_BY_RESULT: Record<AuthenticationResult, LockStatus> = {
   unavailable: 'unavailable',
 };
 
-/** Exporting an archived job does not count as leaving the Archive. */
-const ARCHIVE_ROUTE_NAMES = ['Archive', 'Export'];
-
-interface ArchiveLock {
+export interface ArchiveLock {
   status: LockStatus;
   isPrompting: boolean;
   unlockArchive(): Promise<void>;
   lockArchive(): void;
+  openJobScreen(routeName: 'JobEditor' | 'Export', jobId: string): void;
 }
 
 export function useArchiveLock(): ArchiveLock {
   const { t } = useTranslation();
+  const navigation = useNavigation<MainNavigation>();
   const { biometrics } = usePlatform();
   const [status, setStatus] = useState<LockStatus>('locked');
   const [isPrompting, setIsPrompting] = useState(false);
@@ -50,13 +50,33 @@ export function useArchiveLock(): ArchiveLock {
     void promptOnOpen();
   }, []);
 
-  useAppStateListener('background', lockArchive);
-  const isInArchive = useNavigationState(({ routes, index }) =>
-    ARCHIVE_ROUTE_NAMES.includes(routes[index].name),
-  );
+  // The screens of a job that was opened from the Archive are part of it.
+  const [openedJobId, setOpenedJobId] = useState<string | null>(null);
+  const isInArchive = useNavigationState(({ routes, index }) => {
+    const { name, params = {} } = routes[index];
+    return (
+      name === 'Archive' || ('jobId' in params && params.jobId === openedJobId)
+    );
+  });
   if (!isInArchive && status === 'unlocked') {
     lockArchive();
   }
 
-  return { status, isPrompting, unlockArchive, lockArchive };
+  useAppStateListener('background', () => {
+    if (status === 'unlocked') {
+      lockArchive();
+      navigation.popTo('Archive');
+    }
+  });
+
+  return {
+    status,
+    isPrompting,
+    unlockArchive,
+    lockArchive,
+    openJobScreen(routeName, jobId) {
+      setOpenedJobId(jobId);
+      navigation.navigate(routeName, { jobId });
+    },
+  };
 }

@@ -31,6 +31,7 @@ const jobs = [
 ];
 
 const actions: ArchiveActions = {
+  viewJob: noop,
   restoreJob: noop,
   exportJob: noop,
   deleteJob: noop,

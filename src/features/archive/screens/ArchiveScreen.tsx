@@ -8,20 +8,15 @@ import { useSaveErrorToast } from '../../../hooks/useSaveErrorToast';
 import type { MainScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services/ServicesContext';
 import { LockedArchive } from '../components/LockedArchive';
-import { useArchiveLock } from '../hooks/useArchiveLock';
+import { type ArchiveLock, useArchiveLock } from '../hooks/useArchiveLock';
 import { ArchiveScreenView } from './ArchiveScreen.view';
 
-interface UnlockedArchiveProps extends Pick<
-  MainScreenProps<'Archive'>,
-  'navigation'
-> {
-  onLock: () => void;
+interface UnlockedArchiveProps {
+  lock: ArchiveLock;
+  onBack: () => void;
 }
 
-function UnlockedArchive({
-  navigation,
-  onLock,
-}: UnlockedArchiveProps): ReactElement {
+function UnlockedArchive({ lock, onBack }: UnlockedArchiveProps): ReactElement {
   const { t } = useTranslation();
   const { jobs } = useServices();
   const showSaveError = useSaveErrorToast();
@@ -33,12 +28,13 @@ function UnlockedArchive({
       jobs={query.data ?? []}
       actions={{
         deleteJob,
-        lockArchive: onLock,
-        goBack: navigation.goBack,
+        lockArchive: lock.lockArchive,
+        goBack: onBack,
         reloadJobs: query.refetch,
         loadMoreJobs: () =>
           query.hasNextPage && !query.isFetching && query.fetchNextPage(),
-        exportJob: ({ id }) => navigation.navigate('Export', { jobId: id }),
+        viewJob: ({ id }) => lock.openJobScreen('JobEditor', id),
+        exportJob: ({ id }) => lock.openJobScreen('Export', id),
         restoreJob: ({ id, name }) =>
           jobs
             .editJob(id, restoreJob)
@@ -54,13 +50,13 @@ function UnlockedArchive({
 export function ArchiveScreen({
   navigation,
 }: MainScreenProps<'Archive'>): ReactElement {
-  const { status, isPrompting, unlockArchive, lockArchive } = useArchiveLock();
-  if (status !== 'unlocked') {
+  const lock = useArchiveLock();
+  if (lock.status !== 'unlocked') {
     return (
       <LockedArchive
-        status={status}
-        isPrompting={isPrompting}
-        onUnlock={unlockArchive}
+        status={lock.status}
+        isPrompting={lock.isPrompting}
+        onUnlock={lock.unlockArchive}
         onBack={navigation.goBack}
       />
     );
@@ -68,7 +64,7 @@ export function ArchiveScreen({
   // With its own provider, locking also closes an open Delete confirmation.
   return (
     <ConfirmProvider>
-      <UnlockedArchive navigation={navigation} onLock={lockArchive} />
+      <UnlockedArchive lock={lock} onBack={navigation.goBack} />
     </ConfirmProvider>
   );
 }

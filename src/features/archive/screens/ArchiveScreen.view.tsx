@@ -39,14 +39,13 @@ export function ArchiveScreenView({
   const [menu, setMenu] = useState<{ job: JobSummary; isOpen: boolean }>();
 
   function renderJob({ item: job }: { item: JobSummary }): ReactElement {
-    const openMenu = (): void => setMenu({ job, isOpen: true });
     return (
       <View style={styles.item}>
         <JobCard
           job={job}
           dateLabel="month"
-          onPress={openMenu}
-          onOpenMenu={openMenu}
+          onPress={() => actions.viewJob(job)}
+          onOpenMenu={() => setMenu({ job, isOpen: true })}
         />
       </View>
     );

@@ -8,9 +8,7 @@ import {
 import { JPEG_BYTES } from '../../../../testing/createFakePlatform';
 import { pressButton } from '../../../../testing/pressButton';
 import { renderScreens } from '../../../../testing/renderScreens';
-import { spyOnAppState } from '../../../../testing/spyOnAppState';
 import { readZip } from '../../../../testing/zipFiles';
-import { archiveJob } from '../../../domain/job/jobEdits';
 import { StorageFullError } from '../../../platform/files';
 import { ExportScreen } from '..';
 
@@ -22,9 +20,9 @@ const job = buildJob({ stops: [buildStop({ media: [photo] })] });
 
 /** The job's photo is on the server only. */
 async function renderExport(options) {
-  const { platform, getCurrentRoute } = await renderScreens(
-    { Archive: null, Export: ExportScreen },
-    [{ name: 'Archive' }, { name: 'Export', params: { jobId: job.id } }],
+  const { platform } = await renderScreens(
+    { Export: ExportScreen },
+    [{ name: 'Export', params: { jobId: job.id } }],
     { jobs: [job], ...options },
   );
   const shareFile = jest.spyOn(platform.shareSheet, 'shareFile');
@@ -33,7 +31,7 @@ async function renderExport(options) {
     await waitFor(() => expect(shareFile).toHaveBeenCalled());
     return readZip(platform.files.bytesByPath.get(shareFile.mock.lastCall[0]));
   }
-  return { ...platform, shareFile, getSharedEntries, getCurrentRoute };
+  return { ...platform, shareFile, getSharedEntries };
 }
 
 it('downloads a missing photo into the shared file', async () => {
@@ -106,14 +104,4 @@ it('is locked when the scope forbids exporting', async () => {
   expect(
     await screen.findByText("Exporting isn't available"),
   ).toBeOnTheScreen();
-});
-
-it('closes for an archived job when the app goes to the background', async () => {
-  const setAppState = spyOnAppState();
-  const { getCurrentRoute } = await renderExport({ jobs: [archiveJob(job)] });
-  await screen.findByText('Test job');
-
-  setAppState('background');
-
-  expect(getCurrentRoute().name).toBe('Archive');
 });

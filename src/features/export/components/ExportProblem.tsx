@@ -1,11 +1,11 @@
 import { faCloudArrowDown } from '@fortawesome/free-solid-svg-icons/faCloudArrowDown';
+import { faImages } from '@fortawesome/free-solid-svg-icons/faImages';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeMediaCounts } from '../../../components/common/JobFileCard';
-import { StopMarker } from '../../../components/common/StopMarker';
-import { Banner, ListCard, ListRow } from '../../../components/ui';
+import { Banner, IconTile, ListCard, ListRow } from '../../../components/ui';
 import { FileError } from '../../../domain/files/FileError';
 import type { Job, Media } from '../../../domain/job/types';
 import { describeFileError } from '../../../i18n/importMessages';
@@ -55,7 +55,7 @@ export function MissingMedia({ job, media }: MissingMediaProps): ReactElement {
           .map(stop => (
             <ListRow
               key={stop.id}
-              leading={<StopMarker stop={stop} />}
+              leading={<IconTile tone="warning" icon={faImages} />}
               title={stop.place.label}
               subtitle={describeMediaCounts(
                 t,

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { JobFallbackScreen } from '../../../components/common/JobFallbackScreen';
 import { LockedScreen } from '../../../components/common/LockedScreen';
 import { listMedia } from '../../../domain/jobFile/format';
-import { useAppStateListener } from '../../../hooks/useAppStateListener';
 import { useJob } from '../../../hooks/useJob';
 import { usePermissions } from '../../../hooks/usePermissions';
 import type { MainScreenProps } from '../../../navigation/types';
@@ -20,13 +19,6 @@ export function ExportScreen({
   const job = jobQuery.data;
   const { state, exportJob, cancelExport } = useJobExport();
   const [includesMedia, setIncludesMedia] = useState(true);
-
-  // An archived job goes back behind the Archive's lock.
-  useAppStateListener('background', () => {
-    if (job?.state === 'archived') {
-      navigation.goBack();
-    }
-  });
 
   if (!canExport) {
     return (

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { AppBar, Screen } from '../../../components/ui';
 import { transitionDurationMs } from '../../../theme/tokens';
-import { useBackButton } from '../hooks/useBackButton';
+import { useBackButton } from '../../../hooks/useBackButton';
 
 interface OverlayPageProps {
   title: string;

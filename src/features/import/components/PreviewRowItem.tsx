@@ -19,6 +19,7 @@ import { useFormatter } from '../../../i18n/FormatterContext';
 import { describeRow } from '../../../i18n/importMessages';
 import { createThemedStyles } from '../../../theme/ThemeContext';
 import { radii, spacing } from '../../../theme/tokens';
+import { needsCorrection } from '../rowGroups';
 import type { RowActions } from '../types';
 
 const ICON_SIZE = 20;
@@ -57,7 +58,7 @@ function RowButton({ item, actions }: PreviewRowProps): ReactElement | null {
   if (outcome === 'discarded') {
     return renderButton(t('common.undo'), 'restoreRow');
   }
-  if (item.status === 'failed' || item.status === 'invalid') {
+  if (needsCorrection(item)) {
     return renderButton(t('common.edit'), 'openEditor');
   }
   return item.status === 'ok' && item.duplicate
@@ -102,6 +103,11 @@ export function PreviewRowItem({
   const readyRow = item.status === 'ok' ? item : null;
   const dwellMin = readyRow?.stop.dwellMin ?? null;
   const duplicate = readyRow?.duplicate;
+  const visitDetails = joinDetails([
+    readyRow && formatWindow(readyRow.stop),
+    dwellMin !== null && formatDuration(dwellMin * 60),
+    readyRow?.stop.note,
+  ]);
   return (
     <View>
       <View style={styles.row}>
@@ -115,13 +121,17 @@ export function PreviewRowItem({
               {draft.name || draft.address || rowLabel}
             </Text>
             <Text variant="caption" color="onSurfaceVariant" numberOfLines={8}>
-              {joinDetails([
-                rowLabel,
-                describeRow(t, item),
-                readyRow && formatWindow(readyRow.stop),
-                dwellMin !== null && formatDuration(dwellMin * 60),
-              ])}
+              {joinDetails([rowLabel, describeRow(t, item)])}
             </Text>
+            {visitDetails ? (
+              <Text
+                variant="caption"
+                color="onSurfaceVariant"
+                numberOfLines={2}
+              >
+                {visitDetails}
+              </Text>
+            ) : null}
             {duplicate && (
               <Text variant="captionStrong" color="warning">
                 {t(`stopImport.duplicates.${duplicate.kind}`, {

@@ -13,7 +13,7 @@ import { usePermissions } from '../../../hooks/usePermissions';
 import type { MainScreenProps } from '../../../navigation/types';
 import { usePlatform } from '../../../services/ServicesContext';
 import { ImportLocked } from '../components/ImportFallback';
-import { useBackButton } from '../hooks/useBackButton';
+import { useBackButton } from '../../../hooks/useBackButton';
 import { useScannedLines } from '../hooks/useScannedLines';
 import { getSelectedTexts } from '../scannedLines';
 import type { PhotoSource } from '../types';
