@@ -22,6 +22,12 @@ import {
 } from '../features/jobs';
 import { RouteScreen } from '../features/route';
 import { SettingsScreen } from '../features/settings';
+import {
+  EntryEditorScreen,
+  PhotoViewerScreen,
+  StopCameraScreen,
+  StopDetailScreen,
+} from '../features/stop';
 import { MainTabs } from './MainTabs';
 import type { MainStackParamList } from './types';
 
@@ -40,6 +46,19 @@ export function MainStack(): ReactElement {
       <Stack.Screen name="AddStops" component={AddStopsScreen} />
       <Stack.Screen name="StopEditor" component={StopEditorScreen} />
       <Stack.Screen name="Route" component={RouteScreen} />
+      <Stack.Screen name="StopDetail" component={StopDetailScreen} />
+      <Stack.Screen name="EntryEditor" component={EntryEditorScreen} />
+      <Stack.Screen
+        name="StopCamera"
+        component={StopCameraScreen}
+        options={{ animation: 'slide_from_bottom' }}
+      />
+      <Stack.Screen
+        name="PhotoViewer"
+        component={PhotoViewerScreen}
+        // The back swipe of iOS would take the gesture that changes the photo.
+        options={{ animation: 'fade', gestureEnabled: false }}
+      />
       <Stack.Screen name="PasteStops" component={PasteStopsScreen} />
       <Stack.Screen name="ScanStops" component={ScanStopsScreen} />
       <Stack.Screen name="ImportPreview" component={ImportPreviewScreen} />
