@@ -56,27 +56,40 @@ export function getLeadingStops({ stops, pinnedStopId }: Job): Stop[] {
   ];
 }
 
-/** A null destination is the end of an open route, which costs nothing. */
+/** A null `end` is an open route, whose last leg costs nothing. */
 function* buildDurations(
-  origins: Place[],
-  destinations: (Place | null)[],
+  places: Place[],
+  end: Place | null,
   matrix: PlaceMatrix,
 ): Task<Float64Array[]> {
-  const getIndex = (place: Place | null): number =>
-    (place && matrix.indexByPlace.get(place)) ?? -1;
-  const columnIndexes = destinations.map(getIndex);
+  const getIndex = (place: Place): number =>
+    matrix.indexByPlace.get(place) ?? -1;
+  const indexes = places.map(getIndex);
+  const roadRows = indexes.map(index => matrix.durations[index] ?? []);
   const durations: Float64Array[] = [];
-  for (const origin of origins) {
-    const roadDurations = matrix.durations[getIndex(origin)] ?? [];
-    const row = new Float64Array(destinations.length);
-    destinations.forEach((destination, node) => {
-      if (destination) {
-        row[node] =
-          roadDurations[columnIndexes[node]] ??
-          estimateTravel(origin, destination).travelDurationS;
-      }
-    });
+
+  /** Fills both directions at once, because the estimate is symmetric and slow. */
+  function addNode(node: number): void {
+    const row = new Float64Array(places.length);
+    for (let other = 0; other < node; other++) {
+      const outgoing = roadRows[node][indexes[other]] ?? null;
+      const incoming = roadRows[other][indexes[node]] ?? null;
+      const estimate =
+        outgoing === null || incoming === null
+          ? estimateTravel(places[node], places[other]).travelDurationS
+          : 0;
+      row[other] = outgoing ?? estimate;
+      durations[other][node] = incoming ?? estimate;
+    }
+    row[0] = end
+      ? (roadRows[node][getIndex(end)] ??
+        estimateTravel(places[node], end).travelDurationS)
+      : 0;
     durations.push(row);
+  }
+
+  for (let node = 0; node < places.length; node++) {
+    addNode(node);
     yield 0;
   }
   return durations;
@@ -112,7 +125,7 @@ export function* buildJobProblem(
   return {
     durations: yield* buildDurations(
       [...getRoutePlaces(leadingJob).slice(-1), ...places],
-      [getEndPlace(job), ...places],
+      getEndPlace(job),
       matrix,
     ),
     dwellTimes: [0, ...dwellTimes],

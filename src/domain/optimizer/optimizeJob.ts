@@ -5,6 +5,7 @@ import {
   getIncomingRoadLeg,
   getLegKey,
   getRoutePlaces,
+  type RoadLegs,
 } from '../job/legs';
 import { reorderStops } from '../job/stopEdits';
 import { isStopRouted } from '../job/stopQueries';
@@ -41,8 +42,8 @@ export function hasRoadTimedOrder(job: Job): boolean {
   );
 }
 
-/** Sets every leg from `matrix`, so that the schedule uses the solver's times. */
-function assignMatrixLegs(job: Job, matrix: PlaceMatrix): Job {
+/** Returns the legs of `job` that `matrix` has, with any known polylines. */
+function collectMatrixLegs(job: Job, matrix: PlaceMatrix): RoadLegs {
   const knownLegs = collectRoadLegs(job);
   const places = getRoutePlaces(job);
   const indexes = places.map(place => matrix.indexByPlace.get(place) ?? -1);
@@ -58,7 +59,7 @@ function assignMatrixLegs(job: Job, matrix: PlaceMatrix): Job {
       roadLegs.set(key, { travelDurationS, travelDistanceM, legPolyline });
     }
   });
-  return replaceRoadLegs(job, roadLegs);
+  return roadLegs;
 }
 
 /** Puts `movableStops` after the leading stops. Bypassed stops keep their index. */
@@ -71,8 +72,71 @@ function arrangeStops(job: Job, movableStops: Stop[]): Job {
   return reorderStops(job, stopIds);
 }
 
+/**
+ * Arranges the stops and gives them the travel times that the solver uses. Each
+ * statement takes a few milliseconds at 1,000 stops, so it is a step of its own.
+ */
+function* scheduleStops(
+  job: Job,
+  movableStops: Stop[],
+  {
+    matrix,
+    now,
+    progress,
+  }: { matrix: PlaceMatrix; now: Date; progress: number },
+): Task<{ job: Job; schedule: Schedule }> {
+  const arrangedJob = arrangeStops(job, movableStops);
+  yield progress;
+  const roadLegs = collectMatrixLegs(arrangedJob, matrix);
+  yield progress;
+  const timedJob = replaceRoadLegs(arrangedJob, roadLegs);
+  yield progress;
+  const schedule = computeSchedule(timedJob, now);
+  yield progress;
+  return { job: timedJob, schedule };
+}
+
 function countLateStops(schedule: Schedule): number {
   return schedule.stops.filter(stop => stop.late).length;
+}
+
+function computeSavings(before: Schedule, after: Schedule): typeof NO_SAVINGS {
+  return {
+    savedDurationS: before.totalDurationS - after.totalDurationS,
+    savedDistanceM: before.totalDistanceM - after.totalDistanceM,
+    avoidedLateCount: countLateStops(before) - countLateStops(after),
+  };
+}
+
+/** Returns null when the best order is the current one. */
+function* findBetterOrder(
+  job: Job,
+  matrix: PlaceMatrix,
+  now: Date,
+): Task<OptimizedJob | null> {
+  const stops = getMovableStops(job);
+  if (stops.length === 0) {
+    return null;
+  }
+  const before = yield* scheduleStops(job, stops, { matrix, now, progress: 0 });
+  const problem = yield* buildJobProblem(before.job, matrix, now);
+  const order = yield* solveRoute(problem);
+  const orderedStops = order.map(node => stops[node - 1]);
+  const after = yield* scheduleStops(job, orderedStops, {
+    matrix,
+    now,
+    progress: 1,
+  });
+  if (after.job.stops.every(stop => stop.id === job.stops[stop.seq].id)) {
+    return null;
+  }
+  return {
+    job: after.job,
+    result: {
+      outcome: 'reordered',
+      ...computeSavings(before.schedule, after.schedule),
+    },
+  };
 }
 
 /**
@@ -85,42 +149,14 @@ export function* optimizeJob(
   now: Date,
 ): Task<OptimizedJob> {
   const matrix = createPlaceMatrix(job, roadMatrix);
-  const originalJob = assignMatrixLegs(job, matrix);
-  const unchanged: OptimizedJob = {
-    job: markJobPlanned(roadMatrix ? originalJob : job),
+  const optimized = (yield* findBetterOrder(job, matrix, now)) ?? {
+    job: roadMatrix
+      ? replaceRoadLegs(job, collectMatrixLegs(job, matrix))
+      : job,
     result: {
       outcome: job.manualOrder ? 'locked' : 'unchanged',
       ...NO_SAVINGS,
     },
   };
-  const stops = getMovableStops(job);
-  if (stops.length === 0) {
-    return unchanged;
-  }
-  yield 0;
-
-  const baselineJob = assignMatrixLegs(arrangeStops(job, stops), matrix);
-  const before = computeSchedule(baselineJob, now);
-  const problem = yield* buildJobProblem(baselineJob, matrix, now);
-  const order = yield* solveRoute(problem);
-  const orderedStops = order.map(node => stops[node - 1]);
-  const optimizedJob = assignMatrixLegs(
-    arrangeStops(job, orderedStops),
-    matrix,
-  );
-  if (optimizedJob.stops.every(stop => stop.id === job.stops[stop.seq].id)) {
-    return unchanged;
-  }
-  yield 1;
-
-  const after = computeSchedule(optimizedJob, now);
-  return {
-    job: markJobPlanned(optimizedJob),
-    result: {
-      outcome: 'reordered',
-      savedDurationS: before.totalDurationS - after.totalDurationS,
-      savedDistanceM: before.totalDistanceM - after.totalDistanceM,
-      avoidedLateCount: countLateStops(before) - countLateStops(after),
-    },
-  };
+  return { ...optimized, job: markJobPlanned(optimized.job) };
 }

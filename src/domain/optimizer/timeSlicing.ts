@@ -1,7 +1,7 @@
 import type { Task } from './types';
 
 /** Leaves room within a 16 ms frame for the step that crosses the limit. */
-const SLICE_DURATION_MS = 9;
+const SLICE_DURATION_MS = 8;
 
 /** Advances `task` for one slice. The clock never affects the task's result. */
 export function runSlice<Result>(

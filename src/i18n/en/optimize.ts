@@ -20,7 +20,7 @@ export const optimize = {
   },
   travelSource: {
     road: 'Estimates from road travel times',
-    mixed: 'Estimates from road times, and straight lines where there are none',
+    mixed: 'Estimates from road times and some straight lines',
     estimate: 'Estimates from straight-line distances',
   },
   timeSaved: 'Time saved',

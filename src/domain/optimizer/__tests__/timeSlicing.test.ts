@@ -12,7 +12,7 @@ function* createTask() {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-it('reports progress after each slice of 9 ms', async () => {
+it('reports progress once a slice has lasted 8 ms', async () => {
   const onProgress = jest.fn();
 
   void runInSlices(createTask(), new AbortController().signal, onProgress);
