@@ -16,8 +16,6 @@ export const CONTROLS_HEIGHT = 60;
 
 const INTERACTIVE_MARGINS = { top: 42, side: 32, bottom: CONTROLS_HEIGHT + 6 };
 const PREVIEW_MARGINS = { top: 20, side: 36, bottom: 32 };
-/** A preview is wide and short, so a whole route would be illegible in it. */
-const PREVIEW_FRACTION = 0.3;
 /** MapLibre refuses a fit whose padding leaves no space. */
 const MAX_PADDING_FRACTION = 0.9;
 
@@ -28,36 +26,23 @@ export interface Camera {
   setCenter(center: Coordinates, zoom?: number): void;
 }
 
-/** Crops `bounds` to a band that contains the next stop, near the later ones. */
-function cropForPreview(bounds: LngLatBounds, { routes }: MapScene) {
-  const latitudes = routes[0].pins
-    .filter(({ status }) => status === 'current' || status === 'pending')
-    .map(pin => pin.lat);
-  const nextLat = latitudes[0] ?? bounds.getCenter().lat;
-  const meanOffset = latitudes.reduce(
-    (sum, lat) => sum + (lat - nextLat) / latitudes.length,
-    0,
-  );
-  const radius =
-    ((bounds.getNorth() - bounds.getSouth()) * PREVIEW_FRACTION) / 2;
-  const centerLat = nextLat + Math.max(-radius, Math.min(meanOffset, radius));
-  return new LngLatBounds(
-    [bounds.getWest(), centerLat - radius],
-    [bounds.getEast(), centerLat + radius],
-  );
-}
-
-function computeBounds(scene: MapScene, features: RouteFeature[]) {
+/** A preview is short, so it fits only the remaining stops, if there are any. */
+function computeBounds({ mode, routes }: MapScene, features: RouteFeature[]) {
   const bounds = new LngLatBounds();
-  scene.routes.forEach(({ start }) => bounds.extend(start));
+  const remainingPins = routes
+    .flatMap(route => route.pins)
+    .filter(({ status }) => status === 'current' || status === 'pending');
+  if (mode === 'preview' && remainingPins.length > 0) {
+    remainingPins.forEach(pin => bounds.extend(pin));
+    return bounds;
+  }
+  routes.forEach(({ start }) => bounds.extend(start));
   for (const { geometry } of features) {
     const positions =
       geometry.type === 'Point' ? [geometry.coordinates] : geometry.coordinates;
     positions.forEach(([lng, lat]) => bounds.extend([lng, lat]));
   }
-  return scene.mode === 'preview' && !bounds.isEmpty()
-    ? cropForPreview(bounds, scene)
-    : bounds;
+  return bounds;
 }
 
 function computePadding({ mode, insets }: MapScene): PaddingOptions {

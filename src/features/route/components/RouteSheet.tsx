@@ -3,10 +3,10 @@ import BottomSheet, {
   type BottomSheetFlatListMethods,
   useBottomSheet,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { type ReactElement, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
 import { SheetHandle, Touchable } from '../../../components/ui';
+import { useBackButton } from '../../../hooks/useBackButton';
 import { createThemedStyles } from '../../../theme/ThemeContext';
 import {
   floatingShadow,
@@ -73,15 +73,9 @@ export function RouteSheet({
     [state.job, state.phase],
   );
 
-  const handlesBackPress = layout.isExpanded && state.isScreenActive;
-  useEffect(() => {
-    if (handlesBackPress) {
-      return BackHandler.addEventListener('hardwareBackPress', () => {
-        sheetRef.current?.snapToIndex(SNAP_INDEX.resting);
-        return true;
-      }).remove;
-    }
-  }, [handlesBackPress]);
+  useBackButton(layout.isExpanded && state.isScreenActive, () =>
+    sheetRef.current?.snapToIndex(SNAP_INDEX.resting),
+  );
 
   function handleSnap(snapIndex: number): void {
     layout.setSnapIndex(snapIndex);

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Divider, Screen, Text } from '../../../components/ui';
+import { Divider, Text } from '../../../components/ui';
 import { RouteBottomBar } from '../components/RouteBottomBar';
 import { RouteMap } from '../components/RouteMap';
 import { RouteSheet } from '../components/RouteSheet';
@@ -44,8 +44,9 @@ export function RouteScreenView({
       {t(`route.travelNote.${state.schedule.travelSource}`)}
     </Text>
   ) : null;
+  // Screen would resize the map whenever a screen above it opens the keyboard.
   return (
-    <Screen>
+    <View style={styles.container}>
       <View onLayout={layout.measureContainer} style={styles.container}>
         <RouteMap
           {...routeProps}
@@ -61,6 +62,6 @@ export function RouteScreenView({
         />
       </View>
       {hasBottomBar && <RouteBottomBar {...routeProps} />}
-    </Screen>
+    </View>
   );
 }
