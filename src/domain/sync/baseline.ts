@@ -19,12 +19,15 @@ function getReplacedFingerprints<Item extends { id: string }>(
     .map(({ before }) => [before.id, getFingerprint(before)]);
 }
 
-/** Returns the statuses and entries that one edit overwrote. */
+/** Returns the statuses, entries and unsent files that one edit discarded. */
 export function computeBaseline(before: Job, after: Job): Baseline {
-  const { stops, entries } = diffStops(before, after);
+  const { stops, entries, media } = diffStops(before, after);
   return Object.fromEntries([
     ...getReplacedFingerprints(stops, getStatusFingerprint),
     ...getReplacedFingerprints(entries, getEntryFingerprint),
+    ...media.removed
+      .filter(item => item.uploadState !== 'done')
+      .map(item => [item.id, item.uploadState]),
   ]);
 }
 

@@ -71,15 +71,20 @@ function mergeEntry(
     : [chosen, { ...other, id: createId(), dwellMin: 0 }];
 }
 
-/** The server may have purged the file of an item that only the phone has. */
-function mergeMedia(jobs: Versions<Job>): Media[] {
+/** Drops an item that was deleted before its upload: no copy of its file exists. */
+function mergeMedia(jobs: Versions<Job>, { baseline }: MergeOptions): Media[] {
   const getMedia = (stop: Stop): Media[] => stop.media;
   const companyMedia = indexById(jobs.company.stops.flatMap(getMedia));
-  return mergeById(jobs, getMedia, ({ company }) => [company]).map(item =>
-    companyMedia.has(item.id)
-      ? item
-      : { ...item, uploadState: 'queued', uploadErrorCode: null },
-  );
+  return mergeById(jobs, getMedia, ({ company }) => [company]).flatMap(item => {
+    const lacksFile = item.remoteKey === null && item.uploadState === 'done';
+    if (companyMedia.has(item.id)) {
+      return lacksFile && baseline?.[item.id] ? [] : item;
+    }
+    // The server may have purged the file of an item that only the phone has.
+    return lacksFile
+      ? []
+      : { ...item, uploadState: 'queued', uploadErrorCode: null };
+  });
 }
 
 function groupByStop<Item extends StopEntry | Media>(
@@ -132,7 +137,7 @@ export function mergeJobs(jobs: Versions<Job>, options: MergeOptions): Job {
       entries => mergeEntry(entries, options),
     ),
   );
-  const mediaByStopId = groupByStop(mergeMedia(jobs));
+  const mediaByStopId = groupByStop(mergeMedia(jobs, options));
 
   function addFieldWork(stop: Stop): Stop {
     const source = statusSources.get(stop.id) ?? stop;

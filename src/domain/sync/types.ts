@@ -78,7 +78,8 @@ export type OutboxItem = Operation & { id: string };
 
 /**
  * By stop or entry id, the fingerprint that a status or an entry had before
- * this phone's unsent edits. An absent id was not edited on this phone.
+ * this phone's unsent edits. An absent id was not edited on this phone. A media
+ * id is present when this phone deleted the file before uploading it.
  */
 export type Baseline = Record<string, string>;
 

@@ -7,10 +7,12 @@ import {
   getNotes,
   getStatuses,
 } from '../../../../testing/jobEdits';
+import { buildSnapshot } from '../../../../testing/storeJobs';
 import { moveStopToEnd, removeStop, replaceStop } from '../../job/stopEdits';
 import type { Job, JobEdit } from '../../job/types';
 import { addMedia, saveEntry } from '../../job/visitEdits';
 import { computeBaseline } from '../baseline';
+import { decodeSnapshot } from '../jobDocument';
 import { mergeJobs } from '../mergeJobs';
 import { markJobReturned } from '../returnJob';
 import type { ConflictChoice } from '../types';
@@ -206,10 +208,39 @@ describe.each<ConflictChoice>(['phone', 'company'])(
       expect(getStatuses(job)).toEqual(['done', 'failed', 'pending']);
     });
 
+    it('drops a photo that this phone deleted before its upload', () => {
+      const base = addMedia(plannedJob, buildMedia({ stopId: firstStopId }));
+      const phone = removeFirstStop(base);
+      const company = decodeSnapshot(buildSnapshot(base), phone);
+
+      const job = mergeJobs(
+        { phone, company },
+        { choice, baseline: computeBaseline(base, phone) },
+      );
+
+      expect(job.stops.flatMap(stop => stop.media)).toEqual([]);
+    });
+
+    it('drops a photo that another phone deleted before its upload', () => {
+      const base = addMedia(plannedJob, buildMedia({ stopId: firstStopId }));
+      const phone = decodeSnapshot(buildSnapshot(base));
+
+      const job = mergeJobs(
+        { phone, company: plannedJob },
+        { choice, baseline: {} },
+      );
+
+      expect(job.stops[0].media).toEqual([]);
+    });
+
     it('uploads a file again when the company lacks its media item', () => {
       const phone = addMedia(
         plannedJob,
-        buildMedia({ stopId: firstStopId, uploadState: 'done' }),
+        buildMedia({
+          stopId: firstStopId,
+          uploadState: 'done',
+          remoteKey: 'key',
+        }),
       );
 
       const job = mergeJobs(
