@@ -21,6 +21,10 @@ AuditAction = Literal[
     "device_linked",
     "device_unlinked",
     "device_revoked",
+    "jobs_dispatched",
+    "job_reassigned",
+    "job_exported",
+    "job_deleted",
 ]
 
 

@@ -5,10 +5,11 @@ from fastapi import APIRouter
 from siteround.auth.dependencies import AUTH_ERRORS, ContractedDevice
 from siteround.dependencies import DatabaseSession
 from siteround.errors import ConflictError, NotFoundError, declare_errors
-from siteround.jobs import service
+from siteround.jobs import admin_router, service
 from siteround.jobs.schemas import JobIndex, JobSnapshot
 
 router = APIRouter(tags=["jobs"], responses=AUTH_ERRORS)
+router.include_router(admin_router.router)
 
 
 @router.get("/jobs")

@@ -15,7 +15,7 @@ from siteround.dependencies import AppSettings, DatabaseSession
 from siteround.devices.models import Device
 from siteround.errors import NotFoundError, UnsupportedMediaTypeError, declare_errors
 from siteround.jobs.models import Media
-from siteround.media import service
+from siteround.media import admin_router, service
 from siteround.media.files import MEDIA_FORMATS, stage_upload
 from siteround.media.schemas import UploadReceipt
 from siteround.transactions import run_in_transaction
@@ -28,6 +28,8 @@ UPLOAD_BODY = {"required": True, "content": {"multipart/form-data": {"schema": F
 FILE_CONTENT = {
     media_format.content_type: {"schema": BINARY_SCHEMA} for media_format in MEDIA_FORMATS.values()
 }
+
+router.include_router(admin_router.router, responses={200: {"content": FILE_CONTENT}})
 
 
 # An UploadFile parameter would make FastAPI read the whole body before authorization.
