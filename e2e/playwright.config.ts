@@ -21,6 +21,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'api', testDir: 'api' },
+    { name: 'fake', testMatch: ['api/contract/*.spec.ts', 'fake/*.spec.ts'] },
     { name: 'app', testDir: 'app' },
     {
       name: 'console',

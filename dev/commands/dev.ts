@@ -1,7 +1,12 @@
+import axios from 'axios';
+import { DEMO_COMPANY } from '../data/demo';
+import { loadSampleInNode } from '../demoWeek/loadSampleInNode';
+import { seedDemoWeek } from '../demoWeek/seedDemoWeek';
 import { getDevDatabaseName, PROCESS_NAMES } from '../stack/stackConfig';
 import { type Stack, startStack } from '../stack/startStack';
 import { findTilesDirectory } from '../stack/webCommands';
 import {
+  exitAfterCrash,
   printConsoleLogins,
   printLinkCodes,
   printOutputLine,
@@ -21,10 +26,22 @@ function warnOfMissingOsrm(reason: string): void {
 function handleCrash(processName: string): void {
   if (processName === 'osrm') {
     warnOfMissingOsrm('it exited');
-    return;
+  } else {
+    exitAfterCrash(processName);
   }
-  console.error(`${processName} exited unexpectedly.`);
-  process.exit(1);
+}
+
+async function seedDemoWeekIfAbsent({
+  isDemoRegion,
+  urls,
+}: Stack): Promise<void> {
+  const { data: jobCount } = await axios.get<number>(
+    `${urls.panel}/companies/${DEMO_COMPANY.id}/job-count`,
+    { proxy: false },
+  );
+  if (isDemoRegion && jobCount === 0) {
+    await seedDemoWeek(urls.api, loadSampleInNode);
+  }
 }
 
 async function startDevelopment(): Promise<Stack> {
@@ -42,6 +59,11 @@ async function startDevelopment(): Promise<Stack> {
     const [lastLine] = error.message.split('\n').slice(-1);
     warnOfMissingOsrm(lastLine);
   });
+  await seedDemoWeekIfAbsent(stack).catch((error: Error) =>
+    printWarning(
+      `The demo week was not seeded: use Reset demo in the dev panel (${error.message}).`,
+    ),
+  );
   if (extractPath && !findTilesDirectory(extractPath)) {
     printWarning(
       `The map shows the demo region's streets only: run \`npm run map:build -- ${extractPath}\` and start again.`,

@@ -35,6 +35,11 @@ export function printConsoleLogins(): void {
   );
 }
 
+export function exitAfterCrash(processName: string): void {
+  console.error(`${processName} exited unexpectedly.`);
+  process.exit(1);
+}
+
 /**
  * Runs `startProcesses` until a signal arrives. A signal during startup exits
  * at once, which kills the processes that have started.

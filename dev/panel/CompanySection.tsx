@@ -1,13 +1,10 @@
 import { faBuilding } from '@fortawesome/free-solid-svg-icons/faBuilding';
-import { NumberInput, Skeleton, Text } from '@mantine/core';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { NumberInput, Skeleton } from '@mantine/core';
 import type { ReactElement } from 'react';
 import type { CompanyAccess } from '../controls/companyAccess';
 import { DEMO_COMPANY } from '../data/demo';
-import { ChoiceRow, Row, Section, SwitchRow } from './controls';
-import { fetchAccess, updateAccess } from './panelApi';
-
-const queryKey = ['access'];
+import { ChoiceRow, RequestError, Row, Section, SwitchRow } from './controls';
+import { usePanelResource } from './panelApi';
 
 const SCOPE_FLAGS = [
   { flag: 'import', label: 'Import' },
@@ -66,32 +63,13 @@ function AccessControls({
 }
 
 export function CompanySection(): ReactElement {
-  const queryClient = useQueryClient();
-  const query = useQuery({ queryKey, queryFn: fetchAccess });
-  const update = useMutation({
-    mutationFn: updateAccess,
-    // Mutations of one scope run in order.
-    scope: { id: 'access' },
-    onError: () => queryClient.invalidateQueries({ queryKey }),
-  });
-  const error = update.error ?? query.error;
-
-  function changeAccess(changes: Partial<CompanyAccess>): void {
-    queryClient.setQueryData(queryKey, { ...query.data, ...changes });
-    update.mutate(changes);
-  }
-
+  const { data, isPending, error, updateResource } =
+    usePanelResource<CompanyAccess>(`/companies/${DEMO_COMPANY.id}/access`);
   return (
     <Section icon={faBuilding} title={DEMO_COMPANY.name}>
-      {error && (
-        <Text role="alert" size="sm" c="red">
-          The server did not answer: {error.message}
-        </Text>
-      )}
-      {query.isPending && <Skeleton height={214} />}
-      {query.data && (
-        <AccessControls access={query.data} onChange={changeAccess} />
-      )}
+      {error && <RequestError error={error} />}
+      {isPending && <Skeleton height={214} />}
+      {data && <AccessControls access={data} onChange={updateResource} />}
     </Section>
   );
 }

@@ -3,15 +3,11 @@ import { Anchor, Divider, Group } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { CONSOLE_LOGINS, TEST_LINK_CODES } from '../data/demo';
 import { CopyableText, Row, Section } from './controls';
+import { USES_FAKE_SERVER } from './panelApi';
 
-export function LoginsSection(): ReactElement {
+function ConsoleLogins(): ReactElement {
   return (
-    <Section icon={faKey} title="Link codes">
-      {TEST_LINK_CODES.map(({ code, purpose, memberName }) => (
-        <Row key={code} label={purpose} hint={memberName}>
-          <CopyableText text={code} />
-        </Row>
-      ))}
+    <>
       <Divider />
       <Row label="Console login">
         <Anchor
@@ -29,6 +25,19 @@ export function LoginsSection(): ReactElement {
           <CopyableText text={password} />
         </Group>
       ))}
+    </>
+  );
+}
+
+export function LoginsSection(): ReactElement {
+  return (
+    <Section icon={faKey} title="Link codes">
+      {TEST_LINK_CODES.map(({ code, purpose, memberName }) => (
+        <Row key={code} label={purpose} hint={memberName}>
+          <CopyableText text={code} />
+        </Row>
+      ))}
+      {!USES_FAKE_SERVER && <ConsoleLogins />}
     </Section>
   );
 }

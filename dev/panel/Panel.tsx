@@ -2,7 +2,9 @@ import { Group, Text, Title } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { ActivitySection } from './ActivitySection';
 import { CompanySection } from './CompanySection';
+import { FakeServerSection } from './FakeServerSection';
 import { LoginsSection } from './LoginsSection';
+import { USES_FAKE_SERVER } from './panelApi';
 import { PermissionsSection } from './PermissionsSection';
 import { NavigationAppsSection, PhoneSection } from './PhoneSections';
 import { ResetDemoButton } from './ResetDemoButton';
@@ -24,6 +26,7 @@ export function Panel(): ReactElement {
       </Group>
       <div className="panel-sections">
         <LoginsSection />
+        {USES_FAKE_SERVER && <FakeServerSection />}
         <CompanySection />
         <SamplesSection />
         <PhoneSection />

@@ -7,13 +7,13 @@ import type { ReactElement } from 'react';
 import { requestReinstall } from '../controls/reinstall';
 import { activityStore, switchStore } from '../controls/stores';
 import { DEFAULT_SWITCHES } from '../controls/switches';
-import { resetDemoCompanies } from './panelApi';
+import { resetDemo } from './panelApi';
 
 export function ResetDemoButton(): ReactElement {
   const queryClient = useQueryClient();
   const [isOpen, { open, close }] = useDisclosure();
   const reset = useMutation({
-    mutationFn: resetDemoCompanies,
+    mutationFn: resetDemo,
     async onSuccess() {
       switchStore.setState(DEFAULT_SWITCHES);
       activityStore.setState({ activities: [] });
@@ -34,8 +34,8 @@ export function ResetDemoButton(): ReactElement {
       </Button>
       <Modal opened={isOpen} title="Reset the demo?" centered onClose={close}>
         <Text size="sm">
-          The demo company returns to its first state, and this phone is wiped
-          and unlinked.
+          The demo company and its jobs return to their first state, and this
+          phone is wiped and unlinked.
         </Text>
         {reset.error && (
           <Text role="alert" size="sm" c="red" mt="xs">

@@ -45,6 +45,14 @@ export function Section({ icon, title, children }: SectionProps): ReactElement {
   );
 }
 
+export function RequestError({ error }: { error: Error }): ReactElement {
+  return (
+    <Text role="alert" size="sm" c="red">
+      The server did not answer: {error.message}
+    </Text>
+  );
+}
+
 interface RowProps {
   label: string;
   hint?: string;

@@ -5,13 +5,14 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, FastAPI, Header, HTTPException
 from fastapi.middleware.trustedhost import TrustedHostMiddleware
-from sqlalchemy import delete
+from sqlalchemy import delete, func, select
 
 from siteround.auth.models import RateLimitWindow
 from siteround.companies.service import lock_company
 from siteround.database import create_database_engine, create_session_factory
 from siteround.dependencies import AppSettings, DatabaseSession
 from siteround.errors import register_error_handlers
+from siteround.jobs.models import Job
 from siteround.settings import Settings
 from siteround_dev import access, seed
 
@@ -36,6 +37,12 @@ def create_company(
     company: seed.CompanySeed, session: DatabaseSession, settings: AppSettings
 ) -> list[UUID]:
     return seed.seed_company(session, company, settings)
+
+
+@router.get("/companies/{company_id}/job-count")
+def count_jobs(company_id: UUID, session: DatabaseSession) -> int:
+    """The count includes deleted jobs."""
+    return session.scalars(select(func.count()).where(Job.company_id == company_id)).one()
 
 
 @router.get("/companies/{company_id}/access")

@@ -30,6 +30,8 @@ export interface StackOptions {
   apiProcessCount?: number;
   /** Serves the preview and the console from source instead of from builds. */
   watchesSources?: boolean;
+  /** Tells the dev panel that the fake server listens on the API's port. */
+  usesFakeServer?: boolean;
   onOutput?: (name: string, line: string) => void;
   onCrash?: (name: string) => void;
 }
@@ -46,7 +48,9 @@ export interface StackUrls {
 
 export interface StackConfig {
   extractPath: string;
+  isDemoRegion: boolean;
   watchesSources: boolean;
+  usesFakeServer: boolean;
   dataDirectory: string;
   mailDirectory: string;
   ports: Ports;
@@ -85,6 +89,7 @@ export async function createStackConfig({
   extractPath = DEMO_EXTRACT_PATH,
   apiProcessCount = 1,
   watchesSources = false,
+  usesFakeServer = false,
 }: StackOptions): Promise<StackConfig> {
   const ports = await assignPorts(requiredPorts);
   const apiPorts = [ports.api];
@@ -99,7 +104,9 @@ export async function createStackConfig({
 
   return {
     extractPath: path.resolve(extractPath),
+    isDemoRegion: path.resolve(extractPath) === DEMO_EXTRACT_PATH,
     watchesSources,
+    usesFakeServer,
     dataDirectory,
     mailDirectory: path.join(dataDirectory, 'mail'),
     ports,

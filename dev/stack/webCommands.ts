@@ -53,6 +53,8 @@ function buildViteCommand(
       PANEL_API_URL: config.urls.panel,
       MAP_PAGE_DIRECTORY: getBuildDirectory(config, 'map'),
       VITE_CONSOLE_URL: config.urls.console,
+      VITE_IS_DEMO_REGION: String(config.isDemoRegion),
+      VITE_USES_FAKE_SERVER: String(config.usesFakeServer),
       // Vite allows one process per cache directory, and test runs overlap.
       ...(!config.watchesSources && {
         BUNDLER_CACHE_DIRECTORY: path.join(config.dataDirectory, 'vite'),

@@ -51,6 +51,7 @@ export default defineConfig(({ command }) =>
     ],
     server: {
       cors: false,
+      warmup: { clientFiles: ['./main.tsx', './panel/main.tsx'] },
       proxy: {
         ...createProxy(API_PATH, API_URL),
         ...createProxy(PANEL_API_PATH, PANEL_API_URL),

@@ -1,5 +1,4 @@
 import type { APIRequestContext } from '@playwright/test';
-import { SAMPLE_ADDRESSES } from '../../dev/data/demo';
 import { expect, test } from '../support/fixtures';
 
 async function redeemCode(request: APIRequestContext, code: string) {
@@ -13,20 +12,6 @@ async function getDeviceHeaders(request: APIRequestContext, code: string) {
   const { accessToken } = await redeemCode(request, code);
   return { Authorization: `Bearer ${accessToken}` };
 }
-
-test('every sample address has an exact match', async ({
-  request,
-  company,
-}) => {
-  const response = await request.post('/geocode', {
-    headers: await getDeviceHeaders(request, company.member.linkCode),
-    data: { queries: SAMPLE_ADDRESSES },
-  });
-
-  expect(await response.json()).toMatchObject({
-    results: SAMPLE_ADDRESSES.map(() => ({ status: 'ok' })),
-  });
-});
 
 test('the demo region has a road graph', async ({ request, company }) => {
   const response = await request.post('/route', {

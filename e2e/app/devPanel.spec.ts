@@ -1,7 +1,14 @@
+import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
 
 // Only this file uses the demo company, and one of its tests resets it.
 test.describe.configure({ mode: 'default' });
+
+async function resetDemo(panel: Page) {
+  await panel.getByRole('button', { name: 'Reset demo' }).click();
+  await panel.getByRole('button', { name: 'Reset', exact: true }).click();
+  await panel.getByRole('dialog').waitFor({ state: 'hidden' });
+}
 
 for (const [code, expected] of [
   ['MEMBER22', { role: 'member', company: { name: 'Nordic Facilities' } }],
@@ -68,10 +75,20 @@ test("Reset demo restores the company's scope", async ({ page }) => {
     exportSwitch.uncheck(),
   ]);
 
-  await page.getByRole('button', { name: 'Reset demo' }).click();
-  await page.getByRole('button', { name: 'Reset', exact: true }).click();
+  await resetDemo(page);
 
   await expect(exportSwitch).toBeChecked();
+});
+
+test("Reset demo seeds the member's week", async ({ page, createPhone }) => {
+  await page.goto('/panel');
+
+  await resetDemo(page);
+
+  const phone = await createPhone({ linkCode: 'MEMBER22' });
+  await expect(
+    phone.page.getByText('City centre meters').filter({ visible: true }),
+  ).toBeVisible();
 });
 
 test('Reinstall app wipes the phone', async ({ phone: { page } }) => {

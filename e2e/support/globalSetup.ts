@@ -4,8 +4,9 @@ import type { FullConfig } from '@playwright/test';
 import { PROCESS_NAMES, type ProcessName } from '../../dev/stack/stackConfig';
 import { startStack } from '../../dev/stack/startStack';
 
-const UNUSED_PROCESSES_BY_PROJECT: Record<string, ProcessName[]> = {
+const UNUSED_PROCESSES_BY_PROJECT: Record<string, readonly ProcessName[]> = {
   api: ['preview', 'console'],
+  fake: PROCESS_NAMES,
   app: ['worker', 'smtp', 'console'],
   console: [],
 };
