@@ -1,7 +1,7 @@
 export const media = {
   scopeOff: {
     title: 'Adding photos and voice clips is off',
-    message: "Your company doesn't allow it. Existing ones stay here.",
+    message: "Your company doesn't allow new ones.",
   },
   denied: {
     camera: 'Camera access is off',

@@ -52,7 +52,7 @@ export const stop = {
     noteTooLong:
       'A note holds {{max, number}} characters. Remove {{excess, number}} to save it.',
     dwell: 'Dwell',
-    dwellHint: "The entries' minutes add up to the time planned at this stop.",
+    dwellHint: 'Adds to the time planned at this stop.',
     delete: 'Delete entry',
     limitMessage: 'Go back and delete one. This text stays as a draft.',
   },

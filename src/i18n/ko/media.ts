@@ -4,7 +4,7 @@ import type { KoreanStrings } from '../types';
 export const media: KoreanStrings<typeof english> = {
   scopeOff: {
     title: '사진과 음성 메모를 추가할 수 없어요',
-    message: '회사에서 허용하지 않아요. 기존 항목은 그대로 남아요.',
+    message: '회사에서 추가를 허용하지 않아요.',
   },
   denied: {
     camera: '카메라 권한이 없어요',

@@ -55,7 +55,7 @@ export const stop: KoreanStrings<typeof english> = {
     noteTooLong:
       '메모는 {{max, number}}자까지예요. {{excess, number}}자를 줄이면 저장할 수 있어요.',
     dwell: '체류 시간',
-    dwellHint: '각 기록의 시간을 더한 만큼 이 방문지에 머무는 것으로 계산해요.',
+    dwellHint: '이 방문지에 머무는 시간에 더해져요.',
     delete: '기록 삭제',
     limitMessage: '돌아가서 하나를 삭제하세요. 이 내용은 초안으로 남아요.',
   },

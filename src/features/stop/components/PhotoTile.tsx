@@ -99,7 +99,7 @@ export function AddPhotoTile({
         variant="labelStrong"
         color="primary"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={1.25}
       >
         {label}
       </Text>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { joinDetails } from '../../../components/common/joinDetails';
 import { SegmentedControl, Text } from '../../../components/ui';
 import { isStopFinished } from '../../../domain/job/stopQueries';
@@ -10,7 +10,11 @@ import {
   type StopStatus,
 } from '../../../domain/job/types';
 import { useFormatter } from '../../../i18n/FormatterContext';
+import { spacing } from '../../../theme/tokens';
 import { InlineAction } from './InlineAction';
+
+/** Below this width, five segments need the card's padding to fit on one line. */
+const NARROW_WINDOW_WIDTH = 350;
 
 interface StatusPickerProps {
   stop: Stop;
@@ -25,20 +29,23 @@ export function StatusPicker({
 }: StatusPickerProps): ReactElement {
   const { t } = useTranslation();
   const { formatInstant } = useFormatter();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const { status, statusAt, statusReason } = stop;
   const acceptsReason = status === 'skipped' || status === 'failed';
   return (
     <>
-      <SegmentedControl
-        label={t('stop.status.label')}
-        options={STOP_STATUSES.map(value => ({
-          value,
-          label: t(`common.stopStatus.${value}`),
-        }))}
-        value={status}
-        disabled={!canEdit}
-        onChange={onChange}
-      />
+      <View style={isNarrow && styles.widePicker}>
+        <SegmentedControl
+          label={t('stop.status.label')}
+          options={STOP_STATUSES.map(value => ({
+            value,
+            label: t(`common.stopStatus.${value}`),
+          }))}
+          value={status}
+          disabled={!canEdit}
+          onChange={onChange}
+        />
+      </View>
       {isStopFinished(stop) && (
         <View style={styles.outcome}>
           <Text variant="caption" color="onSurfaceVariant" style={styles.text}>
@@ -66,11 +73,14 @@ export function StatusPicker({
 }
 
 const styles = StyleSheet.create({
+  widePicker: { marginHorizontal: -10 },
   outcome: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    // The row's own padding replaces part of the card's.
+    marginVertical: -spacing.sm,
   },
-  text: { maxWidth: '100%' },
+  text: { flexGrow: 1, flexBasis: '50%', paddingVertical: spacing.sm },
 });

@@ -14,12 +14,13 @@ interface StopLoaderProps {
 }
 
 export function StopLoader({
-  params: { jobId, stopId },
+  params,
   renderStop,
 }: StopLoaderProps): ReactElement {
+  const { jobId, stopId } = params;
   const { goBack } = useNavigation();
   const jobQuery = useJob(jobId);
-  const draftsQuery = useEntryDrafts(stopId);
+  const draftsQuery = useEntryDrafts(params);
   const job = jobQuery.data;
   const drafts = draftsQuery.data;
 

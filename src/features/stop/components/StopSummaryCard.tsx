@@ -17,7 +17,7 @@ export function StopSummaryCard({
   const address = stop.place.address || `${lat}, ${lng}`;
   return (
     <Card style={styles.card}>
-      <Text role="heading" variant="headline">
+      <Text role="heading" variant="headline" maxFontSizeMultiplier={1.5}>
         {label}
       </Text>
       <Touchable

@@ -24,7 +24,12 @@ function TimeCell({ label, value, color }: TimeCellProps): ReactElement {
       aria-label={`${label}, ${value}`}
       style={useStyles().cell}
     >
-      <Text variant="headline" color={color} tabular>
+      <Text
+        variant="headline"
+        color={color}
+        tabular
+        maxFontSizeMultiplier={1.5}
+      >
         {value}
       </Text>
       <Text variant="label" color="onSurfaceVariant">

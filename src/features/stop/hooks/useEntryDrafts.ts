@@ -1,16 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
+import type { StopParams } from '../../../navigation/types';
 import { useServices } from '../../../services/ServicesContext';
 import type { EntryDraft } from '../entryDrafts';
 
-function getDraftKey(stopId: string): string {
-  return `entryDrafts/${stopId}`;
+function getDraftKey({ jobId, stopId }: StopParams): string {
+  return `${jobId}/entries/${stopId}`;
 }
 
-export function useEntryDrafts(stopId: string): UseQueryResult<EntryDraft[]> {
+export function useEntryDrafts(
+  params: StopParams,
+): UseQueryResult<EntryDraft[]> {
   const { drafts } = useServices();
-  const key = getDraftKey(stopId);
+  const key = getDraftKey(params);
   return useQuery<EntryDraft[]>({
     queryKey: [key],
     queryFn: async () => JSON.parse((await drafts.getDraft(key)) ?? '[]'),
@@ -27,11 +30,11 @@ interface DraftWriter {
   hasWriteFailed: boolean;
 }
 
-/** Requires that `useEntryDrafts(stopId)` has loaded. */
-export function useDraftWriter(stopId: string): DraftWriter {
+/** Requires that `useEntryDrafts(params)` has loaded. */
+export function useDraftWriter(params: StopParams): DraftWriter {
   const { drafts, queryClient } = useServices();
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
-  const key = getDraftKey(stopId);
+  const key = getDraftKey(params);
 
   return {
     hasWriteFailed,

@@ -43,7 +43,9 @@ export const Editing: Story = {
   args: { draft: { ...draft, entryId: stop.entries[0].id } },
 };
 export const Invalid: Story = {
-  args: { draft: { ...draft, note: draft.note.repeat(26), dwellText: '481' } },
+  args: {
+    draft: { ...draft, note: `${draft.note} `.repeat(26), dwellText: '481' },
+  },
 };
 export const LimitReached: Story = {
   args: {

@@ -35,7 +35,10 @@ function EntryEditor({
   const { canEdit } = useStopPermissions(job);
   const editJob = useEditJob(job.id);
   const applyUndoableEdit = useUndoableEdit(job.id);
-  const { writeDraft, hasWriteFailed } = useDraftWriter(stop.id);
+  const { writeDraft, hasWriteFailed } = useDraftWriter({
+    jobId: job.id,
+    stopId: stop.id,
+  });
   const [draft, setDraft] = useState(() =>
     getInitialDraft(stop, drafts, requestedEntryId, job.defaultDwellMin),
   );
