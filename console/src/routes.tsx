@@ -1,10 +1,12 @@
 import { Navigate, type RouteObject } from 'react-router';
+import { ListSkeleton } from './components/ListSkeleton';
 import { AdminLayout } from './layout/AdminLayout';
 import { PublicLayout } from './layout/PublicLayout';
 import { AuditPage } from './pages/audit/AuditPage';
 import { ForgotPasswordPage } from './pages/auth/ForgotPasswordPage';
 import { SetPasswordPage } from './pages/auth/SetPasswordPage';
 import { SignInPage } from './pages/auth/SignInPage';
+import { BoardPage } from './pages/board/BoardPage';
 import { CompanyPage } from './pages/company/CompanyPage';
 import { CrashPage } from './pages/CrashPage';
 import { DevicesPage } from './pages/devices/DevicesPage';
@@ -20,7 +22,24 @@ const publicRoutes: RouteObject[] = [
 ];
 
 const adminRoutes: RouteObject[] = [
-  { index: true, element: <Navigate to="/members" replace /> },
+  { index: true, element: <Navigate to="/board" replace /> },
+  { path: 'board', element: <BoardPage /> },
+  // These two load the zip and spreadsheet libraries.
+  {
+    path: 'board/members/:memberId/jobs/:jobId',
+    lazy: {
+      Component: async () => (await import('./pages/job/JobPage')).JobPage,
+    },
+    hydrateFallbackElement: <ListSkeleton />,
+  },
+  {
+    path: 'dispatch',
+    lazy: {
+      Component: async () =>
+        (await import('./pages/dispatch/DispatchPage')).DispatchPage,
+    },
+    hydrateFallbackElement: <ListSkeleton />,
+  },
   { path: 'members', element: <MembersPage /> },
   { path: 'link-codes', element: <LinkCodesPage /> },
   { path: 'devices', element: <DevicesPage /> },

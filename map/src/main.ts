@@ -1,6 +1,7 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 import './page.css';
 import './pins.css';
+import './zodConfig';
 import { prewarm } from 'maplibre-gl';
 import type { MapScene } from '../../src/domain/map/protocol';
 import { createMap } from './createMap';

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { FileError } from '../domain/files/FileError';
 import { getRowText } from '../domain/import/cellText';
 import type { ClassifiedRow } from '../domain/import/preview/types';
-import type { RowProblem } from '../domain/import/types';
+import type { RowProblem, RowResult, StopField } from '../domain/import/types';
 import { encodeCsv } from '../domain/import/writeCsv';
 
 /** Returns why a stop list or a job file could not be read. */
@@ -17,6 +17,20 @@ export function describeRowProblem(t: TFunction, problem: RowProblem): string {
     ...problem,
     field: t(`stopImport.fields.${problem.field}`),
   });
+}
+
+/** Returns the error to show beside `field` in a row editor. */
+export function describeDraftError(
+  t: TFunction,
+  result: RowResult,
+  field: StopField,
+): string | undefined {
+  if (result.kind === 'invalid' && result.problem.field === field) {
+    return describeRowProblem(t, result.problem);
+  }
+  return result.kind === 'skipped' && field === 'address'
+    ? t('stopImport.editor.addressRequired')
+    : undefined;
 }
 
 /** Returns the address of an `ok` row, or else the cause and the row's text. */

@@ -9,7 +9,7 @@ import type { ApiClient } from '../../../src/api/client';
 import { useAdminClient } from './client';
 
 /** Devices change last contact, seats and link codes without the console. */
-const POLL_INTERVAL_MS = 15_000;
+export const POLL_INTERVAL_MS = 15_000;
 
 export type Mutation<Input, Result = void> = UseMutationResult<
   Result,

@@ -10,7 +10,7 @@ interface ConfirmDialogProps {
   title: string;
   message: string;
   confirmLabel: string;
-  successMessage: string;
+  successMessage?: string;
   mutation: Mutation<void>;
   onClose: () => void;
 }
@@ -27,7 +27,9 @@ export function ConfirmDialog({
   const toast = useToast();
 
   function handleSuccess(): void {
-    toast.showSuccess(successMessage);
+    if (successMessage) {
+      toast.showSuccess(successMessage);
+    }
     onClose();
   }
 

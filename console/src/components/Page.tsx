@@ -21,7 +21,11 @@ export function Page({
       <Group justify="space-between" gap="lg">
         <Stack gap="xs" flex="1 1 18rem" miw={0}>
           <Title>{title}</Title>
-          {description && <Text c="dimmed">{description}</Text>}
+          {description && (
+            <Text component="div" c="dimmed">
+              {description}
+            </Text>
+          )}
         </Stack>
         {actions && <Group gap="sm">{actions}</Group>}
       </Group>

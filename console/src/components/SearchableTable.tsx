@@ -1,7 +1,7 @@
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import { FontAwesomeIcon } from '@fortawesome/react-fontawesome';
 import { Pagination, Text, TextInput } from '@mantine/core';
-import { type Key, type ReactElement, useState } from 'react';
+import { type Key, type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DataTable, type DataTableProps } from './DataTable';
 
@@ -13,6 +13,8 @@ interface SearchableTableProps<Row> extends Pick<
 > {
   searchLabel: string;
   getSearchText: (row: Row) => string;
+  /** Controls beside the search field. */
+  filters?: ReactNode;
 }
 
 /** A DataTable that filters and paginates `rows` in the browser. */
@@ -20,6 +22,7 @@ export function SearchableTable<Row extends { id: Key }>({
   rows,
   searchLabel,
   getSearchText,
+  filters,
   ...tableProps
 }: SearchableTableProps<Row>): ReactElement {
   const { t } = useTranslation();
@@ -47,6 +50,7 @@ export function SearchableTable<Row extends { id: Key }>({
           setSelectedPage(1);
         }}
       />
+      {filters}
       <Text c="dimmed" size="sm" aria-live="polite">
         {t(searchTerm ? 'shell.table.matchCount' : 'shell.table.rowCount', {
           count: matchingRows.length,

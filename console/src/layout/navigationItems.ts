@@ -2,7 +2,9 @@ import type { IconDefinition } from '@fortawesome/fontawesome-svg-core';
 import { faBuilding } from '@fortawesome/free-solid-svg-icons/faBuilding';
 import { faClockRotateLeft } from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
 import { faLink } from '@fortawesome/free-solid-svg-icons/faLink';
+import { faMapLocationDot } from '@fortawesome/free-solid-svg-icons/faMapLocationDot';
 import { faMobileScreen } from '@fortawesome/free-solid-svg-icons/faMobileScreen';
+import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
 import { faUserGroup } from '@fortawesome/free-solid-svg-icons/faUserGroup';
 import type { ParseKeys } from 'i18next';
 
@@ -12,6 +14,13 @@ interface NavigationGroup {
 }
 
 export const NAVIGATION_GROUPS: NavigationGroup[] = [
+  {
+    titleKey: 'shell.navigation.fieldWork',
+    items: [
+      { path: '/board', labelKey: 'board.title', icon: faMapLocationDot },
+      { path: '/dispatch', labelKey: 'dispatch.title', icon: faRoute },
+    ],
+  },
   {
     titleKey: 'shell.navigation.administration',
     items: [

@@ -1,6 +1,7 @@
 import {
   Anchor,
   Button,
+  Checkbox,
   colorsTuple,
   createTheme,
   defaultVariantColorsResolver,
@@ -12,6 +13,8 @@ import {
   Pagination,
   Paper,
   PasswordInput,
+  Progress,
+  Radio,
   rem,
   SegmentedControl,
   Select,
@@ -106,6 +109,9 @@ export const theme = createTheme({
   components: {
     Anchor: Anchor.extend({ defaultProps: { fw: 600 } }),
     Button: Button.extend(controlDefaults),
+    Checkbox: Checkbox.extend({
+      defaultProps: { radius: 'sm', iconColor: 'var(--color-onPrimary)' },
+    }),
     InputWrapper: Input.Wrapper.extend({
       defaultProps: {
         inputWrapperOrder: ['label', 'input', 'error', 'description'],
@@ -144,6 +150,12 @@ export const theme = createTheme({
       classNames: { root: classes.card },
     }),
     PasswordInput: PasswordInput.extend(controlDefaults),
+    Progress: Progress.extend({
+      defaultProps: { bg: 'var(--color-outlineVariant)' },
+    }),
+    Radio: Radio.extend({
+      defaultProps: { iconColor: 'var(--color-onPrimary)' },
+    }),
     SegmentedControl: SegmentedControl.extend({
       defaultProps: { color: 'primary', withItemsBorders: false },
       classNames: { root: classes.segments, label: classes.segmentLabel },

@@ -24,8 +24,13 @@ export const audit = {
     device_linked: 'Linked {{subject}}',
     device_unlinked: 'Unlinked {{subject}}',
     device_revoked: 'Revoked {{subject}}',
+    jobs_dispatched: 'Dispatched {{subject}}',
+    job_reassigned: 'Reassigned {{subject}}',
+    job_exported: 'Downloaded {{subject}}',
+    job_deleted: 'Deleted {{subject}}',
   },
   fields: {
+    member: 'Member',
     name: 'Name',
     email: 'Email',
     role: 'Role',

@@ -23,4 +23,16 @@ export const errors = {
   device_not_found: 'This device is no longer linked.',
   link_code_used:
     'This code has already linked a phone. Revoke that phone under Devices.',
+  job_not_found: 'This job has been deleted.',
+  recipient_not_found: 'A member you chose has been removed. Choose again.',
+  no_stops_to_reassign: 'These stops are already finished or reassigned.',
+  export_not_allowed: 'Exporting is turned off under Company.',
+  stop_limit: 'A job would have more stops than your company allows.',
+  routing_unavailable:
+    "Road times aren't available right now. Try again in a moment.",
+  worker_unavailable:
+    "The route planner isn't responding. Try again, or contact your Siteround provider.",
+  planning_failed:
+    "The routes couldn't be planned. Try again, or contact your Siteround provider.",
+  dispatch_not_found: 'This plan has expired. Go back and plan again.',
 };

@@ -1,9 +1,15 @@
 import { common } from '../../../../src/i18n/en/common';
+import { jobFile } from '../../../../src/i18n/en/jobFile';
+import { map } from '../../../../src/i18n/en/map';
+import { stopImport } from '../../../../src/i18n/en/stopImport';
 import { audit } from './audit';
+import { board } from './board';
 import { company } from './company';
 import { devices } from './devices';
+import { dispatch } from './dispatch';
 import { errors } from './errors';
 import { forgotPassword } from './forgotPassword';
+import { job } from './job';
 import { linkCodes } from './linkCodes';
 import { members } from './members';
 import { setPassword } from './setPassword';
@@ -12,14 +18,20 @@ import { signIn } from './signIn';
 
 export const en = {
   audit,
+  board,
   common,
   company,
   devices,
+  dispatch,
   errors,
   forgotPassword,
+  job,
+  jobFile,
   linkCodes,
+  map,
   members,
   setPassword,
   shell,
   signIn,
+  stopImport,
 };

@@ -1,5 +1,6 @@
 export const shell = {
   navigation: {
+    fieldWork: 'Field work',
     administration: 'Administration',
   },
   account: 'Account menu',

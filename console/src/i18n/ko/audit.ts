@@ -27,8 +27,13 @@ export const audit: KoreanStrings<typeof english> = {
     device_linked: '{{subject}} 연결',
     device_unlinked: '앱에서 {{subject}} 연결 해제',
     device_revoked: '콘솔에서 {{subject}} 연결 해제',
+    jobs_dispatched: '{{subject}} 배차',
+    job_reassigned: '{{subject}} 재배정',
+    job_exported: '{{subject}} 다운로드',
+    job_deleted: '{{subject}} 삭제',
   },
   fields: {
+    member: '담당자',
     name: '이름',
     email: '이메일',
     role: '역할',

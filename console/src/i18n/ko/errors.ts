@@ -25,4 +25,16 @@ export const errors: KoreanStrings<typeof english> = {
   device_not_found: '이미 연결이 해제된 기기예요.',
   link_code_used:
     '이미 휴대폰 연결에 사용된 코드예요. 기기 페이지에서 연결을 해제하세요.',
+  job_not_found: '이미 삭제된 작업이에요.',
+  recipient_not_found: '선택한 구성원이 삭제되었어요. 다시 선택하세요.',
+  no_stops_to_reassign: '이미 처리했거나 재배정한 방문지예요.',
+  export_not_allowed: '회사 설정에서 내보내기가 꺼져 있어요.',
+  stop_limit: '회사에서 허용하는 작업당 방문지 수를 넘어요.',
+  routing_unavailable:
+    '지금은 도로 이동 시간을 가져올 수 없어요. 잠시 후 다시 시도하세요.',
+  worker_unavailable:
+    '경로 계산 서비스가 응답하지 않아요. 다시 시도하거나 Siteround 공급사에 문의하세요.',
+  planning_failed:
+    '경로를 계산하지 못했어요. 다시 시도하거나 Siteround 공급사에 문의하세요.',
+  dispatch_not_found: '만료된 계획이에요. 이전 단계에서 다시 계산하세요.',
 };

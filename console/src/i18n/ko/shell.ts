@@ -3,6 +3,7 @@ import type { shell as english } from '../en/shell';
 
 export const shell: KoreanStrings<typeof english> = {
   navigation: {
+    fieldWork: '현장 업무',
     administration: '관리',
   },
   account: '계정 메뉴',

@@ -1,11 +1,15 @@
 import type { IconDefinition } from '@fortawesome/fontawesome-svg-core';
 import { faBuilding } from '@fortawesome/free-solid-svg-icons/faBuilding';
+import { faDownload } from '@fortawesome/free-solid-svg-icons/faDownload';
 import { faEnvelope } from '@fortawesome/free-solid-svg-icons/faEnvelope';
 import { faKey } from '@fortawesome/free-solid-svg-icons/faKey';
 import { faLink } from '@fortawesome/free-solid-svg-icons/faLink';
 import { faLinkSlash } from '@fortawesome/free-solid-svg-icons/faLinkSlash';
 import { faMobileScreen } from '@fortawesome/free-solid-svg-icons/faMobileScreen';
+import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
+import { faShare } from '@fortawesome/free-solid-svg-icons/faShare';
 import { faSliders } from '@fortawesome/free-solid-svg-icons/faSliders';
+import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { faUserMinus } from '@fortawesome/free-solid-svg-icons/faUserMinus';
 import { faUserPen } from '@fortawesome/free-solid-svg-icons/faUserPen';
 import { faUserPlus } from '@fortawesome/free-solid-svg-icons/faUserPlus';
@@ -33,6 +37,10 @@ const ACTION_ICONS: Record<
   device_linked: { icon: faMobileScreen, tone: 'success' },
   device_unlinked: { icon: faMobileScreen, tone: 'neutral' },
   device_revoked: { icon: faMobileScreen, tone: 'error' },
+  jobs_dispatched: { icon: faRoute, tone: 'success' },
+  job_reassigned: { icon: faShare, tone: 'shared' },
+  job_exported: { icon: faDownload, tone: 'neutral' },
+  job_deleted: { icon: faTrash, tone: 'error' },
 };
 
 export function AuditEventLabel({

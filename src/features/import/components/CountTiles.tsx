@@ -2,10 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Text, Touchable } from '../../../components/ui';
+import {
+  getRowGroup,
+  type RowGroup,
+} from '../../../domain/import/preview/rowGroups';
 import type { ClassifiedRow } from '../../../domain/import/preview/types';
 import { createThemedStyles } from '../../../theme/ThemeContext';
 import { radii, spacing } from '../../../theme/tokens';
-import { getRowGroup, type RowGroup } from '../rowGroups';
 
 const TILES = [
   { group: 'ready', color: 'success' },

@@ -14,12 +14,12 @@ import {
   Text,
   Touchable,
 } from '../../../components/ui';
+import { needsCorrection } from '../../../domain/import/preview/rowGroups';
 import type { ClassifiedRow } from '../../../domain/import/preview/types';
 import { useFormatter } from '../../../i18n/FormatterContext';
 import { describeRow } from '../../../i18n/importMessages';
 import { createThemedStyles } from '../../../theme/ThemeContext';
 import { radii, spacing } from '../../../theme/tokens';
-import { needsCorrection } from '../rowGroups';
 import type { RowActions } from '../types';
 
 const ICON_SIZE = 20;

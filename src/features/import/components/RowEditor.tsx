@@ -15,13 +15,13 @@ import {
 import { getRowText } from '../../../domain/import/cellText';
 import { parseDraft } from '../../../domain/import/parseDraft';
 import { cleanDraft } from '../../../domain/import/parseRows';
-import {
-  type ParsedRow,
-  type RowDraft,
-  STOP_FIELDS,
-  type StopField,
+import { getEditableFields } from '../../../domain/import/preview/editableFields';
+import type {
+  ParsedRow,
+  RowDraft,
+  StopField,
 } from '../../../domain/import/types';
-import { describeRowProblem } from '../../../i18n/importMessages';
+import { describeDraftError } from '../../../i18n/importMessages';
 import { spacing } from '../../../theme/tokens';
 import { OverlayPage } from './OverlayPage';
 
@@ -30,16 +30,6 @@ interface RowEditorProps {
   onSave: (draft: RowDraft) => void;
   onSkip: () => void;
   onClose: () => void;
-}
-
-/** The combined window and the coordinates show only if the row has them. */
-function getEditableFields(draft: RowDraft): StopField[] {
-  const isHidden: Partial<Record<StopField, boolean>> = {
-    window: draft.window === '',
-    lat: draft.lat + draft.lng === '',
-    lng: draft.lat + draft.lng === '',
-  };
-  return STOP_FIELDS.filter(field => !isHidden[field]);
 }
 
 export function RowEditor({
@@ -52,15 +42,6 @@ export function RowEditor({
   const requestConfirmation = useConfirm();
   const [draft, setDraft] = useState(row.draft);
   const result = parseDraft(cleanDraft(draft));
-
-  function getError(field: StopField): string | undefined {
-    if (result.kind === 'invalid' && result.problem.field === field) {
-      return describeRowProblem(t, result.problem);
-    }
-    return result.kind === 'skipped' && field === 'address'
-      ? t('stopImport.editor.addressRequired')
-      : undefined;
-  }
 
   async function closeEditor(): Promise<void> {
     const canClose =
@@ -98,7 +79,7 @@ export function RowEditor({
             key={field}
             label={t(`stopImport.fields.${field}`)}
             hint={hints[field]}
-            error={getError(field)}
+            error={describeDraftError(t, result, field)}
             multiline={field === 'note'}
             autoCorrect={field === 'note'}
             inputMode={field === 'dwell' ? 'numeric' : 'text'}

@@ -5,13 +5,16 @@ import { joinDetails } from '../../../components/common/joinDetails';
 import { AppBar, Banner, BottomBar, Screen } from '../../../components/ui';
 import type { ColumnSummary } from '../../../domain/import/mapping';
 import type { ImportPreviewState } from '../../../domain/import/preview/importPreview';
+import {
+  type RowGroup,
+  selectVisibleRows,
+} from '../../../domain/import/preview/rowGroups';
 import { CardList } from '../components/CardList';
 import { CountTiles } from '../components/CountTiles';
 import { MappingCard } from '../components/MappingCard';
 import { PreviewBanners } from '../components/PreviewBanners';
 import { PreviewFooter } from '../components/PreviewFooter';
 import { PreviewRowItem } from '../components/PreviewRowItem';
-import { type RowGroup, selectVisibleRows } from '../rowGroups';
 import type { PreviewActions } from '../types';
 
 interface ImportPreviewViewProps {

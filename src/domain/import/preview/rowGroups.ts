@@ -1,5 +1,5 @@
-import { isRowUnreachable } from '../../domain/import/preview/classifyRows';
-import type { ClassifiedRow } from '../../domain/import/preview/types';
+import { isRowUnreachable } from './classifyRows';
+import type { ClassifiedRow } from './types';
 
 /** The groups by which the preview counts and filters its rows. */
 export type RowGroup =

@@ -1,0 +1,50 @@
+import { Box, Group, Text } from '@mantine/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../../../src/components/common/joinDetails';
+import { getShortAddress } from '../../../../src/domain/geo/shortAddress';
+import type { Stop } from '../../../../src/domain/job/types';
+import type { StopSchedule } from '../../../../src/domain/schedule/types';
+import { useFormatter } from '../../../../src/i18n/FormatterContext';
+import { StopMarker } from './StopMarker';
+
+interface StopSummaryProps {
+  stop: Stop;
+  stopSchedule: StopSchedule;
+  color?: string;
+}
+
+/** A stop's marker, name, address, window and arrival time. */
+export function StopSummary({
+  stop,
+  stopSchedule: { arrivalTimeS, isEstimate, late, lateMin },
+  color = 'primary',
+}: StopSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDuration, formatScheduleTime, formatWindow } = useFormatter();
+  return (
+    <Group wrap="nowrap" align="flex-start" flex={1} miw={0}>
+      <StopMarker stop={stop} color={late ? 'error' : color} />
+      <Box flex={1} miw={0}>
+        <Text fw={600}>{stop.place.label}</Text>
+        <Text size="sm" c="dimmed" title={stop.place.address}>
+          {joinDetails([getShortAddress(stop.place), formatWindow(stop)])}
+        </Text>
+      </Box>
+      {arrivalTimeS !== null && (
+        <Box ta="right">
+          <Text fw={600} c={late ? 'error' : undefined}>
+            <time>{formatScheduleTime(arrivalTimeS)}</time>
+          </Text>
+          <Text size="xs" c={late ? 'error' : 'dimmed'}>
+            {joinDetails([
+              t(isEstimate ? 'common.estimate' : 'job.arrived'),
+              late &&
+                t('common.lateBy', { duration: formatDuration(lateMin * 60) }),
+            ])}
+          </Text>
+        </Box>
+      )}
+    </Group>
+  );
+}
