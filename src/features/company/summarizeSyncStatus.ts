@@ -36,10 +36,13 @@ export function summarizeSyncStatus(
     return { icon: faRotate, tone: 'primary', title: t('sync.status.syncing') };
   }
   const count = status.changeCount;
-  const warning = joinDetails([
-    describeInterruption(t, status, canEdit),
-    count > 0 && t('sync.status.changesWaiting', { count }),
-  ]);
+  const warning = joinDetails(
+    [
+      describeInterruption(t, status, canEdit),
+      count > 0 && t('sync.status.changesWaiting', { count }),
+    ],
+    '\n',
+  );
   if (warning || status.lastSyncAt === null) {
     const title = warning || t('sync.status.neverSynced');
     return { icon: faCloudArrowUp, tone: 'warning', title };

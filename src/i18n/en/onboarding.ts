@@ -7,7 +7,7 @@ export const onboarding = {
     linkCode: {
       title: 'Start with a link code',
       message:
-        'Your administrator gives you an 8-character code. It joins this phone to your company, with no password.',
+        'An 8-character code from your administrator joins this phone to your company.',
       captionTitle: 'Linked to your company',
       captionMessage: 'Your jobs arrive on this phone',
     },

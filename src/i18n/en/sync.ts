@@ -33,7 +33,7 @@ export const sync = {
     hint: 'Open the job to choose a copy',
   },
   unsent: {
-    summary: 'Not sent yet: {{items}}',
+    summary: 'Not sent yet:\n{{items}}',
     changes_one: '{{count}} change',
     changes_other: '{{count}} changes',
     uploads_one: '{{count}} upload',

@@ -12,7 +12,7 @@ export const settings: KoreanStrings<typeof english> = {
   },
   uploadOnWifiOnly: {
     label: 'Wi-Fi에서만 업로드',
-    hint: '사진과 음성 메모는 Wi-Fi에서 보내요. 상태와 메모는 바로 보내요.',
+    hint: '사진과 음성 메모에만 적용돼요. 상태와 메모는 바로 보내요.',
   },
   theme: { label: '테마', light: '라이트', dark: '다크' },
   language: '언어',

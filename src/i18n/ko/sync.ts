@@ -33,7 +33,7 @@ export const sync: KoreanStrings<typeof english> = {
     hint: '작업을 열어 사본을 선택하세요',
   },
   unsent: {
-    summary: '아직 보내지 않음: {{items}}',
+    summary: '아직 보내지 않음:\n{{items}}',
     changes_other: '변경 {{count}}건',
     uploads_other: '업로드 {{count}}건',
     warning: '먼저 동기화하지 않으면 영구히 사라져요.',

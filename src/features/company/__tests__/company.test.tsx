@@ -68,19 +68,23 @@ describe('the scope', () => {
 describe('the sync status', () => {
   it.each([
     ['1 change waiting', {}],
-    ['Offline · 1 change waiting', { appState: { isOnline: false } }],
+    ['Offline 1 change waiting', { appState: { isOnline: false } }],
     [
-      'Not connected · 1 change waiting',
-      { appState: { syncFailure: { code: 'unreachable' } } },
-    ],
-    [
-      'Sync paused · 1 change waiting',
+      'Sync paused 1 change waiting',
       { company: buildCompany({ contractState: 'expired' }) },
     ],
   ])('says "%s"', async (expectedText, options) => {
     await renderCompany({ jobs: [buildJob()], ...options });
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('says "Not connected" after a failed sync', async () => {
+    await renderCompany();
+
+    await pressButton('Sync now');
+
+    expect(await screen.findByText('Not connected')).toBeOnTheScreen();
   });
 
   it('shows the time of a completed sync', async () => {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AccessBanner } from '../../../components/common/AccessBanner';
 import {
   AppBar,
@@ -14,6 +15,7 @@ import type { Company, Member } from '../../../domain/company/types';
 import { CompanyCard } from '../components/CompanyCard';
 import { ScopeCard } from '../components/ScopeCard';
 import { SyncCard, type SyncCardProps } from '../components/SyncCard';
+import { styles } from './CompanyScreen.styles';
 
 interface CompanyScreenViewProps extends SyncCardProps {
   company: Company;
@@ -35,16 +37,26 @@ export function CompanyScreenView({
   return (
     <Screen>
       <AppBar title={t('common.tabs.company')} />
-      <ScreenContent>
-        <AccessBanner />
-        <CompanyCard company={company} memberRole={member.role} />
-        <SyncCard syncStatus={syncStatus} canEdit={canEdit} actions={actions} />
+      <ScreenContent contentContainerStyle={styles.content}>
+        <View style={styles.summary}>
+          <AccessBanner />
+          <CompanyCard company={company} memberRole={member.role} />
+          <SyncCard
+            syncStatus={syncStatus}
+            canEdit={canEdit}
+            actions={actions}
+          />
+        </View>
         <SectionHeader title={t('company.scope.title')} />
         <ScopeCard scope={company.scope} memberRole={member.role} />
         <SectionHeader
           title={t('company.thisPhone')}
           trailing={
-            <Text variant="caption" color="onSurfaceVariant">
+            <Text
+              variant="caption"
+              color="onSurfaceVariant"
+              style={styles.memberName}
+            >
               {t('company.linkedAs', { name: member.name })}
             </Text>
           }

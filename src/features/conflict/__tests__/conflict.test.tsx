@@ -26,7 +26,7 @@ function renderConflict(options = {}) {
   );
 }
 
-it.each(['Changed by you · 08:47', 'Changed by Anna Korhonen · 09:15'])(
+it.each(['Changed by you 08:47', 'Changed by Anna Korhonen 09:15'])(
   'says "%s"',
   async expectedText => {
     await renderConflict();

@@ -42,7 +42,7 @@ export function CopyCards({
               })}
             </Text>
             <Text variant="caption" color="onSurfaceVariant">
-              {joinDetails([author, formatInstant(job.updatedAt)])}
+              {joinDetails([author, formatInstant(job.updatedAt)], '\n')}
             </Text>
           </Card>
         );

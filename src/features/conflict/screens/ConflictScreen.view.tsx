@@ -42,11 +42,10 @@ export function ConflictScreenView({
         <>
           <DifferenceList conflict={conflict} />
           <BottomBar>
-            {COPIES.map(({ choice, icon, tone }) => (
+            {COPIES.map(({ choice, icon }) => (
               <Button
                 key={choice}
                 icon={icon}
-                tone={tone}
                 label={t(`conflict.keep.${choice}`)}
                 disabled={!canEdit || pendingChoice !== null}
                 isLoading={pendingChoice === choice}

@@ -32,7 +32,7 @@ export function CodeField({
   const maskedInputProps = useMaskedInputProps({
     value,
     mask: CODE_MASK,
-    placeholderFillCharacter: '•',
+    placeholderFillCharacter: 'X',
     onChangeText: text => onChange(normalizeLinkCode(text)),
   });
   return (

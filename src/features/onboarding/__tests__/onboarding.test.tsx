@@ -36,16 +36,13 @@ describe('the setup guide', () => {
     );
   });
 
-  it('does not open again after it is skipped', async () => {
-    const { platform } = await renderRootNavigator(FRESH_INSTALL);
+  it('opens again from the Back button of Link', async () => {
+    await renderRootNavigator(FRESH_INSTALL);
     await pressButton('Skip');
-    screen.unmount();
 
-    await renderRootNavigator({ ...FRESH_INSTALL, platform });
+    await pressButton('Back');
 
-    expect(await screen.findByRole('heading')).toHaveTextContent(
-      'Join your company',
-    );
+    expect(screen.getByRole('button', { name: 'Skip' })).toBeOnTheScreen();
   });
 });
 
@@ -67,7 +64,7 @@ describe('the tour', () => {
     expect(
       await screen.findByRole('button', { name: 'Navigate' }),
     ).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Done' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Arrived' })).toBeNull();
   });
 
   it('leads to Link from a nested screen', async () => {

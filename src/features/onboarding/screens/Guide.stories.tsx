@@ -5,7 +5,7 @@ import { GuideScreenView } from './GuideScreen.view';
 const meta = {
   title: 'Onboarding/Guide',
   component: GuideScreenView,
-  args: { pageIndex: 0, onPageChange: noop, onFinish: noop },
+  args: { pageIndex: 0, isFocused: true, onPageChange: noop, onFinish: noop },
 } satisfies Meta<typeof GuideScreenView>;
 export default meta;
 

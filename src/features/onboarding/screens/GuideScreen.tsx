@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import type { UnlinkedScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services/ServicesContext';
@@ -7,6 +8,7 @@ export function GuideScreen({
   navigation,
 }: UnlinkedScreenProps<'Guide'>): ReactElement {
   const { settings } = useServices();
+  const isFocused = useIsFocused();
   const [pageIndex, setPageIndex] = useState(0);
 
   function finishGuide(): void {
@@ -17,6 +19,7 @@ export function GuideScreen({
   return (
     <GuideScreenView
       pageIndex={pageIndex}
+      isFocused={isFocused}
       onPageChange={setPageIndex}
       onFinish={finishGuide}
     />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { BottomBar, Button, Screen } from '../../../components/ui';
+import { useBackButton } from '../../../hooks/useBackButton';
 import { GuideHeader } from '../components/GuideHeader';
 import { GUIDE_PAGE_NAMES, GuidePage } from '../components/GuidePage';
 import { PageIndicator } from '../components/PageIndicator';
@@ -10,12 +11,14 @@ import { styles } from './GuideScreen.styles';
 
 interface GuideScreenViewProps {
   pageIndex: number;
+  isFocused: boolean;
   onPageChange: (pageIndex: number) => void;
   onFinish: () => void;
 }
 
 export function GuideScreenView({
   pageIndex,
+  isFocused,
   onPageChange,
   onFinish,
 }: GuideScreenViewProps): ReactElement {
@@ -25,14 +28,16 @@ export function GuideScreenView({
   const pagerRef = useRef<ScrollView>(null);
   const isLastPage = pageIndex === GUIDE_PAGE_NAMES.length - 1;
 
-  function showNextPage(): void {
-    const x = (pageIndex + 1) * width;
+  function scrollToPage(index: number): void {
+    const x = index * width;
     pagerRef.current?.scrollTo({ x, animated: !isMotionReduced });
   }
 
   function alignCurrentPage(): void {
     pagerRef.current?.scrollTo({ x: pageIndex * width, animated: false });
   }
+
+  useBackButton(isFocused && pageIndex > 0, () => scrollToPage(pageIndex - 1));
 
   return (
     <Screen background="surface">
@@ -65,7 +70,7 @@ export function GuideScreenView({
         />
         <Button
           label={t(isLastPage ? 'onboarding.enterCode' : 'onboarding.next')}
-          onPress={isLastPage ? onFinish : showNextPage}
+          onPress={isLastPage ? onFinish : () => scrollToPage(pageIndex + 1)}
         />
       </BottomBar>
     </Screen>
