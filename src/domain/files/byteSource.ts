@@ -49,16 +49,26 @@ export function createBlobSource(blob: {
   };
 }
 
+export function sliceSource(
+  source: ByteSource,
+  start: number,
+  sizeBytes: number,
+): ByteSource {
+  return {
+    sizeBytes,
+    readBytes: (offset, length) => source.readBytes(start + offset, length),
+  };
+}
+
 export async function readAllBytes(
   source: ByteSource,
-  { onProgress, signal }: ProgressOptions = {},
+  signal?: AbortSignal,
 ): Promise<Uint8Array> {
   const bytes = new Uint8Array(source.sizeBytes);
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
     throwIfAborted(signal);
     const length = Math.min(CHUNK_BYTES, bytes.length - offset);
     bytes.set(await source.readBytes(offset, length), offset);
-    onProgress?.((offset + length) / bytes.length);
   }
   return bytes;
 }

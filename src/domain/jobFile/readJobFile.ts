@@ -2,7 +2,6 @@ import {
   assertSizeLimit,
   BYTES_PER_MB,
   type ByteSource,
-  type ProgressOptions,
 } from '../files/byteSource';
 import { decodeText } from '../files/decodeText';
 import { FileError } from '../files/FileError';
@@ -33,10 +32,9 @@ function findRootPrefix(entryNames: string[]): string {
 export async function openJobFile(
   source: ByteSource,
   now: Date,
-  options?: ProgressOptions,
 ): Promise<JobFileReader> {
   assertSizeLimit(source.sizeBytes, MAX_JOB_FILE_MB);
-  const zip = await openZip(source, MAX_JOB_FILE_MB, options);
+  const zip = await openZip(source, MAX_JOB_FILE_MB);
   const rootPrefix = findRootPrefix(zip.entryNames);
   const manifestBytes = await zip.readEntry(
     rootPrefix + MANIFEST_ENTRY_NAME,

@@ -99,7 +99,7 @@ export async function writeJobFile(
 
   const zip = new JSZip();
   for (const { name, source } of entries) {
-    const bytes = await readAllBytes(source, { signal });
+    const bytes = await readAllBytes(source, signal);
     zip.file(name, bytes, { date: now, createFolders: false });
     reportProgress(bytes.length);
   }

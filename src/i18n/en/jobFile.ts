@@ -7,7 +7,6 @@ export const jobFile = {
   voiceCount_other: '{{count}} voice clips',
   import: {
     title: 'Import job file',
-    reading: 'Checking the file',
     saving: 'Saving the job',
     explanation: 'This becomes a new job of yours. No other job changes.',
     dropped_one: "Stop {{stopNumbers}} won't be imported",

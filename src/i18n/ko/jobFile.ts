@@ -7,7 +7,6 @@ export const jobFile: KoreanStrings<typeof english> = {
   voiceCount_other: '음성 {{count}}개',
   import: {
     title: '작업 파일 가져오기',
-    reading: '파일 확인 중',
     saving: '작업 저장 중',
     explanation: '새 작업으로 추가돼요. 기존 작업은 바뀌지 않아요.',
     dropped_other: '{{stopNumbers}}번 방문지는 가져오지 않아요',

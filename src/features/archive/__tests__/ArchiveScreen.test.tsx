@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
+import { ArchiveScreen } from '..';
 import { buildCompany, buildJob } from '../../../../testing/builders';
 import { createFakePlatform } from '../../../../testing/createFakePlatform';
 import { pressButton } from '../../../../testing/pressButton';
 import { renderScreens } from '../../../../testing/renderScreens';
 import { spyOnAppState } from '../../../../testing/spyOnAppState';
 import { archiveJob } from '../../../domain/job/jobEdits';
-import { ArchiveScreen } from '..';
 
 jest.useFakeTimers();
 

@@ -1,4 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { ExportScreen } from '..';
 import {
   buildCompany,
   buildJob,
@@ -10,7 +11,6 @@ import { pressButton } from '../../../../testing/pressButton';
 import { renderScreens } from '../../../../testing/renderScreens';
 import { readZip } from '../../../../testing/zipFiles';
 import { StorageFullError } from '../../../platform/files';
-import { ExportScreen } from '..';
 
 jest.useFakeTimers({ doNotFake: ['setImmediate'] });
 

@@ -1,12 +1,12 @@
-import { buildJob } from '../../../../testing/builders';
-import { renderScreens } from '../../../../testing/renderScreens';
-import { geocodeSampleAddress } from '../../../../testing/stopLists';
 import {
   ImportJobFileScreen,
   ImportPreviewScreen,
   PasteStopsScreen,
   ScanStopsScreen,
 } from '..';
+import { buildJob } from '../../../../testing/builders';
+import { renderScreens } from '../../../../testing/renderScreens';
+import { geocodeSampleAddress } from '../../../../testing/stopLists';
 
 export function handleGeocode({ queries }) {
   return { results: queries.map(geocodeSampleAddress) };

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { AppBar, Screen } from '../../../components/ui';
-import { transitionDurationMs } from '../../../theme/tokens';
 import { useBackButton } from '../../../hooks/useBackButton';
+import { transitionDurationMs } from '../../../theme/tokens';
 
 interface OverlayPageProps {
   title: string;

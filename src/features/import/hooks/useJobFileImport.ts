@@ -17,7 +17,7 @@ import { saveImportedJob } from '../saveImportedJob';
 export interface JobFileImportState {
   /** Null until the file has been read and validated. */
   content: LimitedJob | null;
-  /** The progress of reading or saving; null while neither runs. */
+  /** The progress of saving; null while it does not run. */
   fraction: number | null;
   error: Error | null;
 }
@@ -39,19 +39,16 @@ export function useJobFileImport(path: string): JobFileImport {
     reader: JobFileReader;
     signal: AbortSignal;
   } | null>(null);
-  const [fraction, setFraction] = useState<number | null>(0);
+  const [fraction, setFraction] = useState<number | null>(null);
   const [error, setError] = useState<Error | null>(null);
 
   useEffect(() => {
     const abortController = new AbortController();
     const { signal } = abortController;
     openStoredFile(files, path)
-      .then(source =>
-        openJobFile(source, new Date(), { signal, onProgress: setFraction }),
-      )
+      .then(source => openJobFile(source, new Date()))
       .then(reader => setOpenedFile({ reader, signal }))
-      .catch(readError => signal.aborted || setError(readError))
-      .finally(() => setFraction(null));
+      .catch(readError => signal.aborted || setError(readError));
     return () => abortController.abort();
   }, [files, path]);
 

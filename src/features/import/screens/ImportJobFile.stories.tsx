@@ -25,7 +25,7 @@ export default {
 } satisfies Meta<typeof ImportJobFileScreenView>;
 
 export const Default: Story = {};
-export const Reading: Story = { args: { content: null, fraction: 0.4 } };
+export const Reading: Story = { args: { content: null } };
 export const Saving: Story = { args: { fraction: 0.75 } };
 
 export const LimitedByScope: Story = {

@@ -46,13 +46,13 @@ export function ImportJobFileScreenView({
           )}
         </ScreenContent>
       )}
-      {!error && (
+      {content && !error && (
         <BottomBar>
           {fraction === null ? (
             <Button label={t('jobFile.import.submit')} onPress={onImport} />
           ) : (
             <ProgressPanel
-              label={t(`jobFile.import.${content ? 'saving' : 'reading'}`)}
+              label={t('jobFile.import.saving')}
               fraction={fraction}
               onCancel={onBack}
             />

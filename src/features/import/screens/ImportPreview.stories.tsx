@@ -1,9 +1,9 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
+import { noop } from '../../../../testing/noop';
 import {
   geocodeSampleAddress,
   SAMPLE_STOP_LIST,
 } from '../../../../testing/stopLists';
-import { noop } from '../../../../testing/noop';
 import { FileError } from '../../../domain/files/FileError';
 import { summarizeColumns } from '../../../domain/import/mapping';
 import { parseRows } from '../../../domain/import/parseRows';

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CameraView } from '../../../components/common/CameraView';
 import { showToast } from '../../../components/ui';
+import { useBackButton } from '../../../hooks/useBackButton';
 import {
   type DevicePermissionState,
   useDevicePermission,
@@ -13,7 +14,6 @@ import { usePermissions } from '../../../hooks/usePermissions';
 import type { MainScreenProps } from '../../../navigation/types';
 import { usePlatform } from '../../../services/ServicesContext';
 import { ImportLocked } from '../components/ImportFallback';
-import { useBackButton } from '../../../hooks/useBackButton';
 import { useScannedLines } from '../hooks/useScannedLines';
 import { getSelectedTexts } from '../scannedLines';
 import type { PhotoSource } from '../types';
