@@ -1,3 +1,4 @@
+import type { SqlStatement } from '../platform/database';
 import type { JobStorage } from './jobStorage';
 import { buildValueWrite, selectValue } from './keyValueRows';
 
@@ -6,6 +7,11 @@ export interface DraftRepository {
   getDraft(key: string): Promise<string | null>;
   saveDraft(key: string, text: string): Promise<void>;
   deleteDraft(key: string): Promise<void>;
+}
+
+/** A key that starts with `${jobId}/` belongs to that job. */
+export function buildJobDraftsDelete(jobId: string): SqlStatement {
+  return { sql: 'DELETE FROM drafts WHERE key LIKE ?', params: [`${jobId}/%`] };
 }
 
 export function createDraftRepository(

@@ -7,6 +7,7 @@ import {
 } from '../domain/sync/editPermissions';
 import { markJobReturned } from '../domain/sync/returnJob';
 import { updateSyncState } from '../domain/sync/syncState';
+import { buildJobDraftsDelete } from './draftRepository';
 import type { JobStorage, StorageWriter } from './jobStorage';
 import type { RunMemberWrite } from './memberWrites';
 import {
@@ -107,6 +108,7 @@ export function createJobRepository(
         if (job) {
           await writer.removeJob(job, [
             buildRejectedItemsDelete(jobId),
+            buildJobDraftsDelete(jobId),
             buildOutboxInsert({ op: 'job.delete', payload: { jobId } }),
           ]);
         }
