@@ -1,7 +1,7 @@
 """The base model and field types of the HTTP API."""
 
 from datetime import UTC, datetime
-from typing import Annotated
+from typing import Annotated, TypeVar
 
 from pydantic import (
     AfterValidator,
@@ -9,6 +9,7 @@ from pydantic import (
     BaseModel,
     ConfigDict,
     EmailStr,
+    FailFast,
     Field,
     PlainSerializer,
     StringConstraints,
@@ -49,6 +50,10 @@ DisplayName = Annotated[
 ]
 EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
 WallClockTime = Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
+
+Item = TypeVar("Item")
+# An 8 MB body can hold millions of invalid items, whose errors would exhaust the memory.
+FailFastList = Annotated[list[Item], FailFast()]
 
 
 class Coordinates(ApiModel):

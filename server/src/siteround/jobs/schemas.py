@@ -12,7 +12,7 @@ from siteround.jobs.models import (
     StatusReason,
     StopStatus,
 )
-from siteround.schemas import ApiModel, Instant, Place, UserText, WallClockTime
+from siteround.schemas import ApiModel, FailFastList, Instant, Place, UserText, WallClockTime
 
 MAX_STOPS_PER_JOB = 1000
 MAX_ENTRIES_PER_STOP = 5
@@ -72,7 +72,7 @@ class StopFields(ApiModel):
 
 class StopDocument(StopFields):
     entries: list[EntryDocument] = Field(max_length=MAX_ENTRIES_PER_STOP)
-    media: list[MediaDocument]
+    media: FailFastList[MediaDocument]
 
     @model_validator(mode="after")
     def check_stop_ids(self) -> Self:
@@ -103,7 +103,7 @@ class JobDocument(ApiModel):
     returned_at: Instant | None
     total_distance_m: Total | None
     total_duration_s: Total | None
-    stops: list[StopDocument] = Field(max_length=MAX_STOPS_PER_JOB)
+    stops: FailFastList[StopDocument] = Field(max_length=MAX_STOPS_PER_JOB)
 
     @model_validator(mode="after")
     def check_consistency(self) -> Self:

@@ -21,12 +21,12 @@ from siteround.jobs.schemas import (
     StopIndex,
     Total,
 )
-from siteround.schemas import ApiModel, Instant, Place, WallClockTime
+from siteround.schemas import ApiModel, FailFastList, Instant, Place, WallClockTime
 
 MAX_ITEMS_PER_REQUEST = 100
 
 # The bound keeps an IN list below PostgreSQL's limit of 65,535 parameters.
-IdList = Annotated[list[UUID], Field(max_length=30_000)]
+IdList = Annotated[FailFastList[UUID], Field(max_length=30_000)]
 
 
 @with_config(ConfigDict(alias_generator=to_camel))
@@ -68,12 +68,12 @@ class StopChanges(StopReference, total=False):
 
 class JobChanges(ApiModel):
     fields: JobFieldChanges = Field(default_factory=JobFieldChanges)
-    added_stops: list[StopFields] = Field(default=[], max_length=MAX_STOPS_PER_JOB)
-    changed_stops: list[StopChanges] = Field(default=[], max_length=MAX_STOPS_PER_JOB)
+    added_stops: FailFastList[StopFields] = Field(default=[], max_length=MAX_STOPS_PER_JOB)
+    changed_stops: FailFastList[StopChanges] = Field(default=[], max_length=MAX_STOPS_PER_JOB)
     removed_stop_ids: IdList = Field(default=[])
-    saved_entries: list[EntryDocument] = Field(default=[])
+    saved_entries: FailFastList[EntryDocument] = Field(default=[])
     removed_entry_ids: IdList = Field(default=[])
-    saved_media: list[MediaDocument] = Field(default=[])
+    saved_media: FailFastList[MediaDocument] = Field(default=[])
     removed_media_ids: IdList = Field(default=[])
 
 
