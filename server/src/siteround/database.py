@@ -28,8 +28,9 @@ def create_database_engine(database_url: str) -> Engine:
     return create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         connect_args={"options": "-c timezone=UTC", "connect_timeout": 5},
-        pool_size=10,
-        max_overflow=10,
+        pool_size=20,
+        # An overflow connection is closed after each use, which slows an overloaded process more.
+        max_overflow=0,
         pool_pre_ping=True,
         # Statement parameters hold addresses and notes, which must not reach the logs.
         hide_parameters=True,

@@ -1,9 +1,11 @@
 """Dependencies that identify the caller of a route."""
 
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import Depends, Request, WebSocket
 from fastapi.security import APIKeyCookie, HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from siteround.auth.cookies import SESSION_COOKIE_NAME
@@ -21,25 +23,35 @@ from siteround.settings import Settings
 
 AUTH_ERRORS = declare_errors(UnauthorizedError, ForbiddenError)
 
-BearerCredentials = Annotated[
-    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
-]
+# Every device request runs this statement, so it is built only once.
+SELECT_DEVICE = select(Device).where(Device.id == bindparam("device_id"))
 
 
-def authenticate_device(session: Session, access_token: str, settings: Settings) -> Device:
-    device = session.get(Device, decode_device_id(access_token, settings))
+async def verify_bearer_token(
+    credentials: Annotated[
+        HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+    ],
+    settings: AppSettings,
+) -> UUID:
+    if credentials is None:
+        raise UnauthorizedError("unauthorized", "The Authorization header has no bearer token")
+    return decode_device_id(credentials.credentials, settings)
+
+
+# The device may be revoked: pass the id to get_current_device.
+TokenDeviceId = Annotated[UUID, Depends(verify_bearer_token)]
+
+
+def get_current_device(device_id: TokenDeviceId, session: DatabaseSession) -> Device:
+    device = session.scalar(SELECT_DEVICE, {"device_id": device_id})
     if device is None or device.revoked_at is not None:
         raise UnauthorizedError("unauthorized", "The device is unknown or revoked")
     record_last_contact(session, device)
     return device
 
 
-def get_current_device(
-    credentials: BearerCredentials, session: DatabaseSession, settings: AppSettings
-) -> Device:
-    if credentials is None:
-        raise UnauthorizedError("unauthorized", "The Authorization header has no bearer token")
-    return authenticate_device(session, credentials.credentials, settings)
+def authenticate_device(session: Session, access_token: str, settings: Settings) -> Device:
+    return get_current_device(decode_device_id(access_token, settings), session)
 
 
 CurrentDevice = Annotated[Device, Depends(get_current_device)]

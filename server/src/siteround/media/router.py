@@ -7,8 +7,8 @@ from sqlalchemy.orm import Session
 
 from siteround.auth.dependencies import (
     AUTH_ERRORS,
-    BearerCredentials,
     CurrentDevice,
+    TokenDeviceId,
     get_current_device,
 )
 from siteround.dependencies import AppSettings, DatabaseSession
@@ -41,14 +41,14 @@ router.include_router(admin_router.router, responses={200: {"content": FILE_CONT
 async def upload_media(
     key: UUID,
     request: Request,
-    credentials: BearerCredentials,
+    device_id: TokenDeviceId,
     settings: AppSettings,
     installation_id: Annotated[UUID | None, Query(alias="installationId")] = None,
 ) -> UploadReceipt:
     """Stores the JPEG or MPEG-4 audio file of a media item that /sync has accepted."""
 
     def authorize_request(session: Session) -> tuple[Device, Media]:
-        device = get_current_device(credentials, session, settings)
+        device = get_current_device(device_id, session)
         return device, service.authorize_upload(session, device.member, key)
 
     device, media = await run_in_transaction(request, authorize_request)
