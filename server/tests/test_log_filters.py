@@ -33,3 +33,13 @@ def test_task_error_log_keeps_the_type_and_omits_the_message(app, caplog):
 
     assert "raised unexpected: builtins.ValueError" in caplog.text
     assert ADDRESS not in caplog.text
+
+
+def test_task_retry_log_keeps_the_type_and_omits_the_message(app, caplog):
+    caplog.set_level(logging.INFO)
+    retry_options = {"autoretry_for": (ValueError,), "max_retries": 1, "default_retry_delay": 10}
+
+    app.state.celery.task(name="retried", **retry_options)(raise_error_with_address).apply()
+
+    assert "Retry in 10s: ValueError" in caplog.text
+    assert ADDRESS not in caplog.text

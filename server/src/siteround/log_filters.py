@@ -15,7 +15,7 @@ def remove_query_string(record: logging.LogRecord) -> bool:
 
 
 def remove_exception_message(record: logging.LogRecord) -> bool:
-    """Keep an exception's type and stack. Database and validation messages quote their input."""
+    """Keep an exception's type and stack. Database, validation and SMTP errors quote input."""
     if record.exc_info and record.exc_info[0]:
         error_type, _, stack = record.exc_info
         type_name = f"{error_type.__module__}.{error_type.__qualname__}"
@@ -24,6 +24,9 @@ def remove_exception_message(record: logging.LogRecord) -> bool:
         # Celery repeats the exception's repr in the "exc" message argument.
         if isinstance(record.args, dict):
             record.args = record.args | {"exc": type_name}
+    elif isinstance(record.args, dict) and "exc" in record.args:
+        # Celery describes a retry as "Retry in 10s: Type(message)".
+        record.args = record.args | {"exc": str(record.args["exc"]).partition("(")[0]}
     return True
 
 

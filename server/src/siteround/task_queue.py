@@ -1,9 +1,9 @@
 """Celery configuration, and enqueueing from a request."""
 
-from datetime import timedelta
 from typing import Annotated, Any
 
 from celery import Celery
+from celery.schedules import crontab
 from fastapi import Depends, Request
 from kombu.exceptions import OperationalError
 from sqlalchemy import event
@@ -28,14 +28,15 @@ def create_celery(settings: Settings) -> Celery:
         task_ignore_result=True,
         worker_prefetch_multiplier=1,
         broker_connection_retry_on_startup=True,
+        # Clock times, in UTC: an interval would start again with each new scheduler container.
         beat_schedule={
             "purge-deleted-media": {
                 "task": "siteround.media.tasks.purge_deleted_media",
-                "schedule": timedelta(hours=1),
+                "schedule": crontab(minute=0),
             },
             "purge-expired-records": {
                 "task": "siteround.sync.tasks.purge_expired_records",
-                "schedule": timedelta(days=1),
+                "schedule": crontab(hour=3, minute=30),
             },
         },
     )
