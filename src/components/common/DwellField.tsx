@@ -61,6 +61,6 @@ export function DwellField({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
-  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
   preset: { flexGrow: 1 },
 });

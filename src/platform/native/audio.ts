@@ -1,3 +1,7 @@
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
 import { AppState } from 'react-native';
 import { type AudioSet, createSound } from 'react-native-nitro-sound';
 import type {
@@ -37,6 +41,9 @@ async function startRecording({
     recorder.startRecorder(absolutePath, VOICE_SETTINGS, true),
   );
 
+  // Auto-lock would send the app to the background, which ends the recording.
+  activateKeepAwake();
+
   let elapsedMs = 0;
   recorder.addRecordBackListener(event => {
     if (event.isRecording === false) {
@@ -53,18 +60,19 @@ async function startRecording({
     }
   });
 
-  function removeListeners(): void {
+  function releaseResources(): void {
     recorder.removeRecordBackListener();
     appStateSubscription.remove();
+    deactivateKeepAwake();
   }
 
   function reportInterruption(): void {
-    removeListeners();
+    releaseResources();
     onInterrupt();
   }
 
   async function finalizeClip(): Promise<RecordedClip> {
-    removeListeners();
+    releaseResources();
     try {
       await recorder.stopRecorder().catch(rethrowWriteError);
     } catch (error) {

@@ -1,3 +1,7 @@
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
 import { AppState } from 'react-native';
 import { audio } from '../audio';
 import { contentByPath, readStoredText, seedFile } from './fakeFileSystem';
@@ -15,6 +19,10 @@ const mockSound = {
   addPlaybackEndListener: jest.fn(),
   removePlaybackEndListener: jest.fn(),
 };
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  activateKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
 jest.mock('react-native-fs', () => require('./fakeFileSystem'));
 jest.mock('react-native-nitro-sound', () => ({ createSound: () => mockSound }));
 
@@ -40,6 +48,20 @@ it.each([
   emitRecorderEvent({ currentPosition: 500, currentMetering });
 
   expect(listeners.onProgress).toHaveBeenCalledWith({ elapsedMs: 500, level });
+});
+
+it('keeps the screen awake while recording', async () => {
+  await audio.startRecording(listeners);
+
+  expect(activateKeepAwake).toHaveBeenCalledTimes(1);
+});
+
+it('lets the screen lock after recording', async () => {
+  const recording = await audio.startRecording(listeners);
+
+  await recording.stop();
+
+  expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
 });
 
 it('keeps the partial clip when a call interrupts the recording', async () => {
