@@ -65,7 +65,8 @@ export function createCamera(map: MapLibreMap, initialScene: MapScene): Camera {
   let isAutoFitEnabled = initialScene.initialCenter === null;
 
   function applyAutoFit(duration: number): void {
-    if (isAutoFitEnabled && !bounds.isEmpty()) {
+    // The page has no size while another screen hides it.
+    if (isAutoFitEnabled && !bounds.isEmpty() && window.innerWidth > 0) {
       map.fitBounds(bounds, {
         padding: computePadding(scene),
         maxZoom: STREET_ZOOM,

@@ -28,7 +28,7 @@ export interface PinPlacement extends BBox {
 }
 
 interface LayoutOptions {
-  /** Chips stay inside this area. */
+  /** Chips stay inside this area, and displaced dots do where there is space. */
   visibleArea: BBox;
   /** The centres of the start and end markers. */
   obstacles: ScreenPoint[];
@@ -102,15 +102,24 @@ export function layOutPins(
     obstacles.map(center => createBox(center, DOT_SIZE, DOT_SIZE)),
   );
 
-  function reserveDot(pin: PinMetrics, offsets: ScreenPoint[]) {
-    const offset = offsets.find(
-      candidate => !occupiedBoxes.collides(createDot(pin, candidate)),
-    );
+  function reserveDot(pin: PinMetrics, offsets: ScreenPoint[], area?: BBox) {
+    const offset = offsets.find(candidate => {
+      const box = createDot(pin, candidate);
+      return (!area || isInsideArea(box, area)) && !occupiedBoxes.collides(box);
+    });
     const dot = offset && createDot(pin, offset);
     if (dot) {
       occupiedBoxes.insert(dot);
     }
     return dot;
+  }
+
+  function displaceDot(pin: PinMetrics) {
+    const anchoredBox = createBox(pin, pin.dotWidth, DOT_SIZE);
+    const visibleDot = isInsideArea(anchoredBox, visibleArea)
+      ? reserveDot(pin, gridOffsets, visibleArea)
+      : undefined;
+    return visibleDot ?? reserveDot(pin, gridOffsets);
   }
 
   /** `ownDot` stays reserved, so that no other chip covers the anchor. */
@@ -131,7 +140,7 @@ export function layOutPins(
     return pin.isChipRequired ? (reserveChip(pin, dot) ?? dot) : dot;
   });
   const placements = pins.map(
-    (pin, index) => anchoredPlacements[index] ?? reserveDot(pin, gridOffsets),
+    (pin, index) => anchoredPlacements[index] ?? displaceDot(pin),
   );
   return placements.map((placement, index) =>
     placement?.shape === 'dot'

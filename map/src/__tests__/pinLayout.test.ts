@@ -102,3 +102,14 @@ it('never returns overlapping placements', () => {
     ),
   );
 });
+
+it('displaces a dot only within the visible area', () => {
+  const pin = buildPin(380, 200, { chipWidth: null });
+
+  const [, placement] = layOutPins([pin, pin], {
+    ...OPTIONS,
+    maxDisplacement: 1,
+  });
+
+  expect(placement).toMatchObject({ minX: 367, minY: 214 });
+});
