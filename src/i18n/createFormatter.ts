@@ -10,6 +10,7 @@ import type { IsoDate, IsoInstant, WallClockTime } from '../domain/time/types';
 import { parseWallClockTime } from '../domain/time/wallClock';
 
 const MINUTES_PER_DAY = 24 * 60;
+const TIME_PLACEHOLDER = '%time';
 const METRES_PER_UNIT = { km: 1000, mi: 1609.344 };
 
 export interface Formatter {
@@ -35,8 +36,9 @@ export function createFormatter(
   const timePattern = uses24HourClock
     ? 'HH:mm'
     : t('common.datePatterns.twelveHourTime');
-  // Each edit formats every ETA again, and date-fns is slow on Hermes.
+  // Each edit formats every ETA again, and date-fns and i18next are slow on Hermes.
   const timeTextByMinute = new Map<number, string>();
+  const templateByDayCount = new Map<number, string>();
 
   function formatMinuteOfDay(minute: number): string {
     const text =
@@ -44,6 +46,14 @@ export function createFormatter(
       format(new Date(2001, 0, 1, 0, minute), timePattern, { locale });
     timeTextByMinute.set(minute, text);
     return text;
+  }
+
+  function appendDayCount(timeText: string, count: number): string {
+    const template =
+      templateByDayCount.get(count) ??
+      t('common.units.nextDay', { time: TIME_PLACEHOLDER, count });
+    templateByDayCount.set(count, template);
+    return template.replace(TIME_PLACEHOLDER, timeText);
   }
 
   function formatTime(time: WallClockTime): string {
@@ -66,7 +76,7 @@ export function createFormatter(
       const totalMinutes = Math.ceil(timeS / 60);
       const count = Math.floor(totalMinutes / MINUTES_PER_DAY);
       const time = formatMinuteOfDay(totalMinutes % MINUTES_PER_DAY);
-      return count > 0 ? t('common.units.nextDay', { time, count }) : time;
+      return count > 0 ? appendDayCount(time, count) : time;
     },
 
     formatWindow({ windowStart, windowEnd }) {

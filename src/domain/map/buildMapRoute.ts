@@ -42,7 +42,7 @@ function buildLegs(job: Job, currentStop?: Stop): MapLeg[] {
   const points = getRoutePlaces(job).map(pickCoordinates);
   const routedStops = job.stops.filter(isStopRouted);
   return points.slice(1).map((destination, index) => {
-    const stop = routedStops.at(index);
+    const stop: Stop | undefined = routedStops[index];
     return {
       origin: points[index],
       destination,

@@ -1,9 +1,8 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
 import type { IsoDate, WallClockTime } from './types';
 
 export const SECONDS_PER_DAY = 24 * 60 * 60;
+const MS_PER_MINUTE = 60_000;
 
 /** Returns the seconds since midnight. */
 export function parseWallClockTime(time: WallClockTime): number {
@@ -23,9 +22,9 @@ export function formatIsoDate(instant: Date): IsoDate {
  * since the midnight that starts `date`.
  */
 export function getWallClockSeconds(instant: Date, date: IsoDate): number {
-  return (
-    differenceInCalendarDays(instant, parseISO(date)) * SECONDS_PER_DAY +
-    instant.getHours() * 3600 +
-    instant.getMinutes() * 60
-  );
+  // Each edit calls this for every visit, and date-fns is slow on Hermes.
+  const utcMinute = Math.floor(instant.getTime() / MS_PER_MINUTE);
+  const localMinute = utcMinute - instant.getTimezoneOffset();
+  // Date.parse reads a date without a time as midnight UTC.
+  return (localMinute - Date.parse(date) / MS_PER_MINUTE) * 60;
 }
