@@ -64,13 +64,14 @@ async function uploadMedia(
   seed: JobSeed,
   loadSample: SampleLoader,
 ): Promise<void> {
-  for (const stop of job.stops) {
-    for (const [index, item] of stop.media.entries()) {
+  const uploads = job.stops.flatMap(stop =>
+    stop.media.map(async (item, index) => {
       const body = new FormData();
       body.append('file', await loadSample(seed.stops[stop.seq].media[index]));
       await api.put(`/media/${item.id}`, body);
-    }
-  }
+    }),
+  );
+  await Promise.all(uploads);
 }
 
 /** Links a device and sends its jobs through the device API, as a phone would. */
@@ -81,12 +82,14 @@ export async function seedDevice(
   now: Date,
 ): Promise<void> {
   const api = await linkDevice(apiUrl, device);
-  for (const seed of device.jobs) {
-    const plan = await addAvailableRoadLegs(api, buildJobPlan(seed, now));
-    const job = advanceJob(plan, seed, now);
-    await putJob(api, job);
-    await uploadMedia(api, job, seed, loadSample);
-  }
+  await Promise.all(
+    device.jobs.map(async seed => {
+      const plan = await addAvailableRoadLegs(api, buildJobPlan(seed, now));
+      const job = advanceJob(plan, seed, now);
+      await putJob(api, job);
+      await uploadMedia(api, job, seed, loadSample);
+    }),
+  );
 }
 
 /** Runs in Node and in a browser, against the real or the fake server. */

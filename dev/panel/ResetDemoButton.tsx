@@ -14,10 +14,13 @@ export function ResetDemoButton(): ReactElement {
   const [isOpen, { open, close }] = useDisclosure();
   const reset = useMutation({
     mutationFn: resetDemo,
-    async onSuccess() {
+    // The phone is wiped first, so that it makes no request with a revoked token.
+    onMutate() {
       switchStore.setState(DEFAULT_SWITCHES);
       activityStore.setState({ activities: [] });
       requestReinstall();
+    },
+    async onSuccess() {
       await queryClient.invalidateQueries();
       close();
     },

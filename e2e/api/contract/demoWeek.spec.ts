@@ -1,6 +1,6 @@
+import { DEMO_WEEK } from '../../../dev/data/demo';
 import { loadSampleInNode } from '../../../dev/demoWeek/loadSampleInNode';
 import { seedDevice } from '../../../dev/demoWeek/seedDemoWeek';
-import { DEMO_WEEK } from '../../../dev/data/demo';
 import type { Schemas } from '../../../src/api/client';
 import { expect, test } from './support/fixtures';
 
