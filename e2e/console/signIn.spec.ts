@@ -4,24 +4,17 @@ import {
   getAccountButton,
   getButton,
   getDialogButton,
+  NEW_PASSWORD,
   selectAccountMenuItem,
   selectMemberAction,
+  setPassword,
   submitSignIn,
 } from '../support/consoleActions';
 import { expect, test } from '../support/fixtures';
 import type { Mail } from '../support/mailbox';
 
-const NEW_PASSWORD = 'another-test-password';
-
 function extractUrl(mail: Mail): string {
   return mail.text.match(/http\S+/)![0];
-}
-
-async function setPassword(page: Page, url: string) {
-  await page.goto(url);
-  await page.getByLabel('New password').fill(NEW_PASSWORD);
-  await page.keyboard.press('Enter');
-  await getAccountButton(page).waitFor();
 }
 
 async function signOut(page: Page) {

@@ -63,3 +63,13 @@ export function buildCreateCompanyArguments(): string[] {
     `--admin-email=${randomUUID()}@harbour.example`,
   ];
 }
+
+export const NEW_PASSWORD = 'another-test-password';
+
+/** Follows an invitation or reset link, which also signs in. */
+export async function setPassword(page: Page, url: string) {
+  await page.goto(url);
+  await page.getByLabel('New password').fill(NEW_PASSWORD);
+  await page.keyboard.press('Enter');
+  await getAccountButton(page).waitFor();
+}

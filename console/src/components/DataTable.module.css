@@ -12,6 +12,7 @@
 }
 
 .toolbar {
+  flex-wrap: wrap;
   justify-content: space-between;
   border-bottom: 1px solid var(--color-outlineVariant);
 }

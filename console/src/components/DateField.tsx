@@ -3,7 +3,7 @@ import 'dayjs/locale/ko';
 import { faCalendarDay } from '@fortawesome/free-solid-svg-icons/faCalendarDay';
 import { FontAwesomeIcon } from '@fortawesome/react-fontawesome';
 import { DatePickerInput, type DatePickerInputProps } from '@mantine/dates';
-import type { ReactElement } from 'react';
+import { type ReactElement, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IsoDate } from '../../../src/domain/time/types';
 import { useFormatter } from '../../../src/i18n/FormatterContext';
@@ -22,9 +22,12 @@ export function DateField({
 }: DateFieldProps): ReactElement {
   const { t, i18n } = useTranslation();
   const { formatDate } = useFormatter();
+  const popoverId = useId();
   return (
     <DatePickerInput
       {...props}
+      // The popover takes its accessible name from the element with this id.
+      id={`${popoverId}-target`}
       size="md"
       locale={i18n.language}
       highlightToday
@@ -33,7 +36,7 @@ export function DateField({
       weekendDays={[]}
       leftSection={<FontAwesomeIcon icon={faCalendarDay} />}
       leftSectionPointerEvents="none"
-      popoverProps={{ shadow: 'md', position: 'bottom' }}
+      popoverProps={{ id: popoverId, shadow: 'md', position: 'bottom' }}
       ariaLabels={t('board.calendar', { returnObjects: true })}
       valueFormatter={() => formatDate(props.value)}
       onChange={date => date && onChange(date)}

@@ -40,7 +40,8 @@ export function SearchableTable<Row extends { id: Key }>({
     <>
       <TextInput
         type="search"
-        w={320}
+        flex="1 1 180px"
+        maw={320}
         aria-label={searchLabel}
         placeholder={searchLabel}
         leftSection={<FontAwesomeIcon icon={faMagnifyingGlass} size="sm" />}

@@ -68,7 +68,6 @@ export const dispatch = {
     hint: 'Nothing is sent until you have reviewed the routes.',
   },
   review: {
-    lastFinish: 'Last finish · estimate',
     unassigned: 'Unassigned',
     unassignedCount_one: "{{count}} stop doesn't fit",
     unassignedCount_other: "{{count, number}} stops don't fit",

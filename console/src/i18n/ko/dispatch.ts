@@ -66,7 +66,6 @@ export const dispatch: KoreanStrings<typeof english> = {
     hint: '경로를 검토하기 전에는 아무것도 보내지 않아요.',
   },
   review: {
-    lastFinish: '마지막 종료 · 예상',
     unassigned: '미배정',
     unassignedCount_other: '배정하지 못한 방문지 {{count, number}}곳',
     unassignedHint: '이유를 확인하거나 직접 배정하세요.',

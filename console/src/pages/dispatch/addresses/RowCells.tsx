@@ -81,7 +81,7 @@ export function RowVisit({
   }
   const { dwellMin } = result.stop;
   return (
-    <Text size="sm" c="dimmed">
+    <Text size="sm" c="dimmed" miw="max-content">
       {joinDetails([
         formatWindow(result.stop),
         dwellMin !== null && formatDuration(dwellMin * 60),

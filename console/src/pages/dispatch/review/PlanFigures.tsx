@@ -44,7 +44,7 @@ export function PlanFigures({
           value: formatDistance(distanceM),
         },
         {
-          label: t('dispatch.review.lastFinish'),
+          label: t('board.figures.finish'),
           value:
             routes.length > 0
               ? formatScheduleTime(Math.max(...finishTimesS))
