@@ -2,6 +2,7 @@ import socket
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
+from anyio.to_thread import current_default_thread_limiter
 
 from tests.geo.support import BULEVARDI_8, KAIVOKATU_1, find_free_port
 
@@ -47,3 +48,20 @@ def test_no_database_connection_is_held_while_waiting_for_osrm(
             database_connection_count = app.state.engine.pool.checkedout()
 
     assert database_connection_count == 0
+
+
+def test_sync_is_answered_while_a_request_waits_for_osrm(
+    unresponsive_osrm_client, listening_socket, monkeypatch, path
+):
+    client = unresponsive_osrm_client
+    monkeypatch.setattr("siteround.geo.routing.osrm.BASE_TIMEOUT_S", 30)
+    monkeypatch.setattr("siteround.transactions.MAX_CONCURRENT_TRANSACTIONS", 1)
+    client.portal.call(current_default_thread_limiter).total_tokens = 1
+
+    with ThreadPoolExecutor() as executor:
+        routing_request = executor.submit(client.post, path, json=BODY)
+        osrm_connection, _ = listening_socket.accept()
+        with osrm_connection:
+            response = client.post("/sync", json={"items": []})
+
+            assert (response.status_code, routing_request.running()) == (200, True)

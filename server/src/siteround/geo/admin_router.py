@@ -3,9 +3,8 @@ from fastapi import APIRouter, Response
 from siteround.auth.dependencies import AUTH_ERRORS, ContractedAdmin
 from siteround.dependencies import DatabaseSession
 from siteround.geo import schemas
-from siteround.geo.dependencies import Osrm
+from siteround.geo.dependencies import ContractedAdminCompany, Routing
 from siteround.geo.geocoding import service as geocoding
-from siteround.geo.routing import service as routing
 
 router = APIRouter(prefix="/admin", responses=AUTH_ERRORS)
 
@@ -25,14 +24,14 @@ def find_admin_nearby_addresses(
 
 
 @router.post("/matrix", response_model=schemas.MatrixResponse)
-def compute_admin_matrix(
-    body: schemas.PointsRequest, admin: ContractedAdmin, session: DatabaseSession, osrm: Osrm
+async def compute_admin_matrix(
+    body: schemas.PointsRequest, company: ContractedAdminCompany, routing: Routing
 ) -> Response:
-    return routing.build_matrix_response(session, osrm, admin.company, body.points)
+    return await routing.build_matrix_response(company, body.points)
 
 
 @router.post("/route")
-def compute_admin_route(
-    body: schemas.PointsRequest, admin: ContractedAdmin, session: DatabaseSession, osrm: Osrm
+async def compute_admin_route(
+    body: schemas.PointsRequest, company: ContractedAdminCompany, routing: Routing
 ) -> schemas.RouteResponse:
-    return routing.build_route_response(session, osrm, admin.company, body.points)
+    return await routing.build_route_response(company, body.points)

@@ -3,12 +3,11 @@ from fastapi import APIRouter, Response
 from siteround.auth.dependencies import AUTH_ERRORS, ContractedDevice
 from siteround.dependencies import DatabaseSession
 from siteround.geo import admin_router, schemas
-from siteround.geo.dependencies import Osrm, manage_osrm_client
+from siteround.geo.dependencies import ContractedDeviceCompany, Routing, manage_routing_service
 from siteround.geo.geocoding import service as geocoding
-from siteround.geo.routing import service as routing
 
 # These read-only routes use POST, which keeps addresses and coordinates out of access logs.
-router = APIRouter(tags=["geo"], responses=AUTH_ERRORS, lifespan=manage_osrm_client)
+router = APIRouter(tags=["geo"], responses=AUTH_ERRORS, lifespan=manage_routing_service)
 router.include_router(admin_router.router)
 
 
@@ -29,15 +28,15 @@ def find_nearby_addresses(
 
 
 @router.post("/matrix", response_model=schemas.MatrixResponse)
-def compute_matrix(
-    body: schemas.PointsRequest, device: ContractedDevice, session: DatabaseSession, osrm: Osrm
+async def compute_matrix(
+    body: schemas.PointsRequest, company: ContractedDeviceCompany, routing: Routing
 ) -> Response:
-    return routing.build_matrix_response(session, osrm, device.member.company, body.points)
+    return await routing.build_matrix_response(company, body.points)
 
 
 @router.post("/route")
-def compute_route(
-    body: schemas.PointsRequest, device: ContractedDevice, session: DatabaseSession, osrm: Osrm
+async def compute_route(
+    body: schemas.PointsRequest, company: ContractedDeviceCompany, routing: Routing
 ) -> schemas.RouteResponse:
     """Returns the legs between consecutive points."""
-    return routing.build_route_response(session, osrm, device.member.company, body.points)
+    return await routing.build_route_response(company, body.points)

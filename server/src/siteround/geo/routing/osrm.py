@@ -13,7 +13,7 @@ type OsrmJson = dict[str, Any]
 
 CONNECT_TIMEOUT_S = 1
 BASE_TIMEOUT_S = 3
-# Bounds the number of request threads that an unresponsive OSRM can occupy.
+# A further request waits for a connection, for at most BASE_TIMEOUT_S.
 MAX_CONNECTION_COUNT = 16
 # OSRM snaps a point to the nearest road at any distance.
 MAX_SNAP_DISTANCE_M = 1000
