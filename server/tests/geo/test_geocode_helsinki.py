@@ -42,7 +42,17 @@ def test_building_with_several_businesses_is_one_location(geocode_text, query):
         "Flat 4, 25 Yrjönkatu",
         "Voglia, Yrjönkatu 25",
         "Acme Oy, Yrjönkatu 25, Helsinki",
+        "Acme Oy, Yrjönkatu 25",
+        "Acme Oy Yrjönkatu 25 00100 Helsinki",
+        "Acme - Yrjönkatu 25, Helsinki",
+        "Store 12, Yrjönkatu 25, 00100",
         "Georgsgatan 25, Helsingfors",
+        "Yrjönkatu 25, 3rd fl, FIN-00100 Helsinki",
+        "Yrjönkatu 25, PL 123",
+        "Yrjönkatu 25 (back door), Helsinki",
+        "Yrjönkatu 25, Kamppi, Helsinki",
+        "Yrjönkatu 25, Helsinki, Uusimaa, Finland",
+        "Yrjönkatu 25, 00100 Helsinki, Uusimaa",
     ],
 )
 def test_usual_spellings_of_an_address_are_ok(geocode_text, query):
@@ -64,7 +74,17 @@ def test_nonexistent_number_fails_with_the_street_and_number(geocode_text, query
 
 
 @pytest.mark.parametrize(
-    "query", ["Bulevardi 8, Tampere", "Bulevardi 8, 33100", "Yrjönkatu 25, 00530 Helsinki"]
+    "query",
+    [
+        "Bulevardi 8, Tampere",
+        "Bulevardi 8, 33100",
+        "Yrjönkatu 25, 00530 Helsinki",
+        "Bulevardi 8, 00120 Espoo",
+        "Bulevardi 8, Hanko, Finland",
+        "Bulevardi 8, New Helsinki",
+        "Bulevardi 8, Helsinki, Texas",
+        "Helsinki Bakery, Bulevardi 8, Hanko",
+    ],
 )
 def test_contradicting_locality_is_ambiguous(geocode_text, query):
     assert get_outcome(geocode_text(query)) == ("ambiguous", "locality_mismatch")
@@ -85,6 +105,13 @@ def test_street_without_a_number_asks_for_one(geocode_text, query):
     expected = {"code": "number_missing", "street": "Bulevardi", "houseNumber": None}
 
     assert geocode_text(query)["reason"] == expected
+
+
+@pytest.mark.parametrize(
+    "query", ["Bulevardi 8, Kaivokatu 1, Helsinki", "Bulevardi 902, Kaivokatu 1, Helsinki"]
+)
+def test_two_addresses_in_one_query_are_ambiguous(geocode_text, query):
+    assert geocode_text(query)["status"] == "ambiguous"
 
 
 def test_partial_street_offers_its_addresses_nearest_first(geocode_text):

@@ -9,6 +9,7 @@ from tests.geo.support import get_outcome, list_addresses
 
 def build_node(lat, street, number, district="한빛구", subdistrict="새벽동", **tags):
     address_tags = {
+        "addr:country": "KR",
         "addr:city": "서울특별시",
         "addr:district": district,
         "addr:subdistrict": subdistrict,
@@ -46,7 +47,14 @@ def invented_region(import_nodes):
         "은하수로 12, 101동 1203호",
         "은하수로 12 저녁동물병원",
         "은하수로 12, 푸른 1118빌딩",
+        "은하수로 12 A동 301호",
+        "은하수로 12 K타워",
+        "은하수로 12 3~5층",
+        "은하수로 12 22F",
+        "은하수로 12 (새벽동 737)",
+        "서울 한빛구 은하수로 12 별빛가구",
         "12, Eunhasu-ro",
+        "22F, 12 Eunhasu-ro, Republic of Korea",
         unicodedata.normalize("NFD", "한빛구 은하수로 12"),
     ],
 )
@@ -78,6 +86,8 @@ def test_digits_are_assigned_to_the_street_or_the_number(geocode_text, query, ex
         ("은하수로 121", ("failed", "number_not_found")),
         ("은하수로 13길 5", ("failed", "not_found")),
         ("은하수로 12-2", ("ambiguous", "multiple_matches")),
+        ("은하수로 12 2", ("ambiguous", "multiple_matches")),
+        ("은하수로 12 - 2호", ("ambiguous", "number_missing")),
         ("은하수로 40", ("ambiguous", "near_match")),
         ("은하수로 12층", ("ambiguous", "number_missing")),
     ],

@@ -17,7 +17,7 @@ def invented_region(import_nodes):
             build_node(50.00, "12", **{"addr:postcode": "3511AB"}),
             build_node(50.01, "12a"),
             build_node(50.02, "12-1"),
-            build_node(50.03, "121"),
+            build_node(50.03, "121", **{"addr:state": "Northshire", "addr:country": "US"}),
             build_node(50.04, "20-24"),
             build_node(50.05, "31;33"),
             build_node(50.06, "5"),
@@ -60,6 +60,8 @@ def test_house_number_matches_exactly(geocode_text, query, expected_label):
         ("Mill Road 121 B", "Mill Road 121, Alby"),
         ("121 B Mill Road", "Mill Road 121, Alby"),
         ("Mill Road 121-3", "Mill Road 121, Alby"),
+        ("Mill Road 121 3", "Mill Road 121, Alby"),
+        ("Mill Road 121 & 123", "Mill Road 121, Alby"),
         ("Mill Road 22", "Mill Road 20-24, Alby"),
         ("Mill Road 119-121", "Mill Road 121, Alby"),
     ],
@@ -101,6 +103,11 @@ def test_near_ranks_equal_addresses_without_resolving_them(geocode_text):
 
 def test_address_of_another_town_is_ambiguous(geocode_text):
     assert get_outcome(geocode_text("Mill Road 12, Borby")) == ("ambiguous", "locality_mismatch")
+
+
+@pytest.mark.parametrize(("state", "expected"), [("Northshire", "ok"), ("Southshire", "ambiguous")])
+def test_state_must_match_when_the_address_has_one(geocode_text, state, expected):
+    assert geocode_text(f"121 Mill Road, Alby, {state}, USA")["status"] == expected
 
 
 def test_town_ranks_the_branches_of_a_business(geocode_text):

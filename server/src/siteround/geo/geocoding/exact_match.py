@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
+from itertools import permutations
 from typing import NamedTuple
 
 from sqlalchemy.orm import Session
@@ -53,6 +54,15 @@ class ExactMatcher:
             for parse in known_parses
             if not any(set(parse.street_span) < span for span in whole_word_spans)
         ]
+
+    def has_several_addresses(self, known_parses: list[AddressParse]) -> bool:
+        """A number after a locality is a Korean lot number, which often follows the address."""
+        parses = [parse for parse in known_parses if parse.street_name_key not in self.localities]
+        return any(
+            first.street_span.stop <= second.street_span.start
+            and self.street_keys[first.street_name_key] != self.street_keys[second.street_name_key]
+            for first, second in permutations(parses, 2)
+        )
 
     def find_matches(self, query: Query, parse: AddressParse) -> list[AddressMatch]:
         """Try the spans of the number in order, until one has a consistent match."""

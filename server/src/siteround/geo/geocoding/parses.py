@@ -45,6 +45,9 @@ def list_number_spans(query: Query, start: int, precedes_street: bool) -> list[r
         # Before the street, a letter can be the street's initial.
         if not is_joined(next_token) and (precedes_street or not next_token.is_letter):
             suffix_lengths.add(length)
+    if suffix and suffix[0].is_short_number and not precedes_street:
+        # "1 2" can be a flat, but also a mistyped 12 or 1-2.
+        suffix_lengths.discard(0)
     if len(suffix) >= 2 and is_staircase_and_flat(suffix[0], suffix[1]):
         suffix_lengths |= {0, 1}
     return [range(start, start + 1 + length) for length in sorted(suffix_lengths, reverse=True)]

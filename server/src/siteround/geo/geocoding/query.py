@@ -22,13 +22,26 @@ TOKEN = re.compile(
 )
 FLOOR_WORDS = "floor|krs|kerros|vaning|etage|verdieping"
 FLAT_WORDS = "apartment|apt|flat|unit|suite|room|as|asunto|rappu|porras|bst|lgh"
+LEGAL_FORMS = "oy|oyj|ky|ry|ab|ltd|limited|plc|inc|llc|gmbh|bv"
 REPLACEMENTS = [
+    # A legal form marks the words before it as a company, so they cannot be a locality.
+    (re.compile(rf"^[^\d,;\n]+ (?:{LEGAL_FORMS})\b(?=.*\d)", re.DOTALL), ""),
+    # The separators of "Acme - Bulevardi 8", "Acme: Bulevardi 8" and "Bulevardi 8 - 00120".
+    (re.compile(r"(?<=[^\W\d]{2})(?: [-/]|:) | - (?=\d{4})"), ","),
+    # The country prefix of a postcode, as in FIN-00120.
+    (re.compile(r"\b[a-z]{2,3}-(?=\d{5}\b)"), ","),
+    # The letter of "152 A동" or "152 K타워" starts a building's name.
+    (re.compile(r"(?<=\d) (?=[a-z][가-힣])"), ","),
+    (re.compile(r"(?<=[a-z]) district\b(?=,|$)"), ""),
     # 역삼1동 is an administrative part of 역삼동.
     (re.compile(r"(?<=[가-힣])\d동"), "동"),
     # 12의3 is the spoken form of 12-3.
-    (re.compile(r"(?<=\d) ?의 ?(?=\d)"), "-"),
+    (re.compile(r"(?<=\d) ?[의-] ?(?=\d)"), "-"),
     (re.compile(r"\b(?:no|nr|nro)\b\.? ?(?=\d)"), ""),
-    # Floors and flats do not affect the location.
+    # Floors, flats and post office boxes do not affect the location.
+    (re.compile(r"(?<=\d) \d\d?[,~]\d\d? ?층"), ","),
+    (re.compile(r"(?<=\d)[ ,]+b?\d\d?f\b|^b?\d\d?f,(?= ?\d)|\b\d+(?:st|nd|rd|th) fl\b"), ","),
+    (re.compile(r"(?:^|, ?)(?:pl|p\.?o\.? box) \d+\b"), ","),
     (re.compile(r"(?:지하|지상|제)? ?[a-z]?\d+(?:-\d+)? ?[층호동](?![가-힣])"), ","),
     (re.compile(rf"\b\d+(?:\.|st|nd|rd|th|e)? ?(?:{FLOOR_WORDS})\b(?!\.? ?\d\d?\b)"), ","),
     (re.compile(rf"\b(?:{FLOOR_WORDS}|{FLAT_WORDS})\b[. #]*(?:[a-z]?\d+[a-z]?|[a-z])\b"), ","),

@@ -57,6 +57,8 @@ def resolve_query(
     known_parses = matcher.filter_known_streets(query, parses)
     matches = [match for parse in known_parses for match in matcher.find_matches(query, parse)]
     if match_result := build_match_result(matches, near):
+        if match_result.status == "ok" and matcher.has_several_addresses(known_parses):
+            return build_ambiguous_result(match_result.candidates)
         return match_result
 
     result = build_unresolved_result("not_found")

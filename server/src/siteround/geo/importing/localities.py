@@ -35,6 +35,8 @@ PLACE_RADII_M = {
     "hamlet": 1000,
     "neighbourhood": 800,
 }
+# Babel has only one name for each country and language.
+COUNTRY_ALIASES = {"GB": ["UK"], "KR": ["Korea", "Republic of Korea", "한국"], "US": ["USA"]}
 LOCALITY_COLUMNS = ("key", "level", "canonical_key", "south", "west", "north", "east")
 
 
@@ -58,6 +60,7 @@ def list_country_names(country_code: str) -> set[str]:
     languages = {"en", *get_official_languages(country_code, de_facto=True)}
     locales = [Locale.parse(language) for language in languages if localedata.exists(language)]
     names = {locale.territories.get(country_code, country_code) for locale in locales}
+    names.update(COUNTRY_ALIASES.get(country_code, []))
     return {country_code, *names, *(f"the {name}" for name in names)}
 
 

@@ -22,6 +22,8 @@ SUFFIX_ABBREVIATIONS = {
     "straat": "str",
     "strasse": "str",
     "street": "st",
+    "tie": "t",
+    "vagen": "v",
 }
 
 
