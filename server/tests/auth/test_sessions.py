@@ -5,10 +5,15 @@ from fastapi.testclient import TestClient
 from sqlalchemy import update
 
 from siteround.auth.models import AdminSession, RateLimitWindow
+from siteround.auth.rate_limit import MAX_ATTEMPTS_PER_EMAIL
 from siteround.main import create_app
 from tests.auth.requests import post_sign_in
 from tests.factories import CONSOLE_HEADERS
 from tests.responses import get_error
+
+
+def create_remote_client(app, host):
+    return TestClient(app, headers=CONSOLE_HEADERS, client=(host, 50000))
 
 
 def fail_sign_in(client, email, attempt_count):
@@ -57,11 +62,24 @@ def test_sign_in_requires_an_active_admin_with_a_password(console_client, factor
     assert get_error(post_sign_in(console_client, email)) == (401, "invalid_credentials")
 
 
-def test_sign_in_is_rate_limited_per_email_across_clients(app, console_client, admin):
+def test_sixth_sign_in_from_one_client_is_rate_limited(console_client, admin):
     fail_sign_in(console_client, admin.email, 5)
-    other_client = TestClient(app, headers=CONSOLE_HEADERS, client=("other-client", 50000))
 
-    assert get_error(post_sign_in(other_client, admin.email)) == (429, "rate_limited")
+    assert get_error(post_sign_in(console_client, admin.email)) == (429, "rate_limited")
+
+
+def test_failures_of_another_client_do_not_lock_the_admin_out(app, console_client, admin):
+    fail_sign_in(create_remote_client(app, "other-client"), admin.email, 101)
+
+    assert post_sign_in(console_client, admin.email).status_code == 200
+
+
+def test_sign_in_is_rate_limited_per_email_across_clients(app, console_client, admin, monkeypatch):
+    monkeypatch.setitem(MAX_ATTEMPTS_PER_EMAIL, "sign_in", 3)
+    for index in range(3):
+        fail_sign_in(create_remote_client(app, f"client-{index}"), admin.email, 1)
+
+    assert get_error(post_sign_in(console_client, admin.email)) == (429, "rate_limited")
 
 
 def test_sign_in_is_rate_limited_per_client_across_emails(console_client, admin):

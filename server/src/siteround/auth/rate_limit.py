@@ -18,7 +18,9 @@ from siteround.errors import RateLimitError
 
 WINDOW_MINUTES = 10
 MAX_ATTEMPTS_PER_CLIENT = 20
-MAX_ATTEMPTS_PER_EMAIL = 5
+MAX_ATTEMPTS_PER_CLIENT_AND_EMAIL = 5
+# Across all clients. The sign-in limit is high, so that a few clients cannot lock an admin out.
+MAX_ATTEMPTS_PER_EMAIL = {"sign_in": 100, "password_reset": 5}
 
 
 def delete_expired_windows(session: Session) -> None:
@@ -75,10 +77,11 @@ class RateLimiter:
             )
 
     def _get_limits(self, action: str, email: str | None) -> dict[str, int]:
-        limits = {compute_sha256(f"{action} client {self._client_host}"): MAX_ATTEMPTS_PER_CLIENT}
+        limits = {f"client {self._client_host}": MAX_ATTEMPTS_PER_CLIENT}
         if email is not None:
-            limits[compute_sha256(f"{action} email {email}")] = MAX_ATTEMPTS_PER_EMAIL
-        return limits
+            limits[f"client {self._client_host} email {email}"] = MAX_ATTEMPTS_PER_CLIENT_AND_EMAIL
+            limits[f"email {email}"] = MAX_ATTEMPTS_PER_EMAIL[action]
+        return {compute_sha256(f"{action} {key}"): limit for key, limit in limits.items()}
 
 
 RequestRateLimiter = Annotated[RateLimiter, Depends()]
