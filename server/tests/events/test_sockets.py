@@ -37,6 +37,22 @@ def test_a_job_event_reaches_the_other_phone_of_its_member(phone, second_phone):
         assert socket.receive_json() == build_job_event(phone, job)
 
 
+def test_the_authorization_header_replaces_the_first_message(client, phone, second_phone):
+    with client.websocket_connect("/events", headers=second_phone.headers) as socket:
+        socket.receive_json()
+
+        job = phone.create_job()
+
+        assert socket.receive_json() == build_job_event(phone, job)
+
+
+def test_the_first_message_needs_no_installation_id(client, phone):
+    with client.websocket_connect("/events") as socket:
+        socket.send_json({"accessToken": phone.subscription_request["accessToken"]})
+
+        assert socket.receive_json() == {"type": "resync"}
+
+
 def test_the_writer_receives_no_job_event(phone, session):
     with phone.subscribe_to_events() as socket:
         phone.create_job()

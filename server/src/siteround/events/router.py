@@ -4,6 +4,7 @@ from contextlib import asynccontextmanager, suppress
 from functools import partial
 
 from fastapi import APIRouter, FastAPI, WebSocket
+from fastapi.security.utils import get_authorization_scheme_param
 from pydantic import ValidationError
 
 from siteround.auth.dependencies import authenticate_admin_websocket, authenticate_device
@@ -33,12 +34,16 @@ router = APIRouter(tags=["events"], lifespan=run_event_hub)
 
 
 async def receive_subscription_request(websocket: WebSocket) -> SubscriptionRequest:
+    """Read the Authorization header, or the first message, since a browser cannot set headers."""
+    scheme, access_token = get_authorization_scheme_param(websocket.headers.get("authorization"))
+    if scheme.lower() == "bearer":
+        return SubscriptionRequest(access_token=access_token)
     try:
         async with asyncio.timeout(SUBSCRIPTION_TIMEOUT_SECONDS):
             return SubscriptionRequest.model_validate_json(await websocket.receive_text())
     # Starlette raises KeyError for a binary message.
     except (TimeoutError, ValidationError, KeyError) as error:
-        message = "The first message must hold accessToken and installationId"
+        message = "The first message must hold accessToken"
         raise BadRequestError("invalid_request", message) from error
 
 
@@ -50,8 +55,9 @@ async def stream_device_events(websocket: WebSocket, settings: AppSettings) -> N
         authenticate = partial(
             run_in_transaction, websocket, authenticate_device, request.access_token, settings
         )
-        member = (await authenticate()).member
-        with hub.subscribe(member.company_id, member.id, request.installation_id) as subscription:
+        device = await authenticate()
+        writer_id = request.installation_id or device.id
+        with hub.subscribe(device.member.company_id, device.member_id, writer_id) as subscription:
             await stream_events(websocket, subscription, authenticate)
 
 

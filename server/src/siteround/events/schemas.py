@@ -44,4 +44,5 @@ class SubscriptionRequest(ApiModel):
     """The first message of a device's socket. A URL would put the token in access logs."""
 
     access_token: str = Field(repr=False)
-    installation_id: UUID
+    # Defaults to the device, as it does in /sync.
+    installation_id: UUID | None = None
