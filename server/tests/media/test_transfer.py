@@ -40,6 +40,16 @@ def test_a_second_phone_downloads_the_same_bytes(phone, second_phone, kind, cont
     assert (response.content, response.headers["content-type"]) == (content, content_type)
 
 
+def test_the_file_can_be_the_whole_request_body(phone, media):
+    put_body(phone, media, JPEG_BYTES, {"Content-Type": "image/jpeg"})
+
+    assert phone.get_path(f"/media/{media['id']}").content == JPEG_BYTES
+
+
+def test_a_plain_body_one_byte_past_the_limit_is_refused(phone, media):
+    assert put_body(phone, media, JPEG_BYTES.ljust(MAX_FILE_BYTES + 1), {}).status_code == 413
+
+
 def test_an_upload_advances_the_revision_of_its_job(phone):
     job, media = phone.create_job_with_media()
 
@@ -99,9 +109,8 @@ def test_a_chunked_body_past_the_limit_is_refused(phone, media):
         (PART_START + JPEG_BYTES * 100, MULTIPART_HEADERS),
         (b"not multipart", MULTIPART_HEADERS),
         (JPEG_BYTES, {"Content-Type": "multipart/form-data"}),
-        (JPEG_BYTES, {}),
     ],
-    ids=["truncated", "malformed", "no boundary", "no content type"],
+    ids=["truncated", "malformed", "no boundary"],
 )
 def test_an_incomplete_body_stores_nothing(phone, media, settings, content, headers):
     assert put_body(phone, media, content, headers).status_code == 400

@@ -1,8 +1,8 @@
 from collections.abc import Mapping, Sequence
 from uuid import UUID
 
+from fastapi.encoders import jsonable_encoder
 from pydantic.alias_generators import to_camel
-from pydantic_core import to_jsonable_python
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
@@ -24,8 +24,8 @@ def apply_changes(row: Base, values: Mapping[str, object]) -> list[FieldChange]:
             changes.append(
                 FieldChange(
                     field=to_camel(attribute),
-                    old_value=to_jsonable_python(old_value),
-                    new_value=to_jsonable_python(new_value),
+                    old_value=jsonable_encoder(old_value),
+                    new_value=jsonable_encoder(new_value),
                 )
             )
     return changes

@@ -6,6 +6,7 @@ from collections.abc import AsyncGenerator, AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from pathlib import Path
+from tempfile import TemporaryFile
 from uuid import UUID, uuid4
 
 import aiofiles
@@ -13,7 +14,7 @@ import aiofiles.os
 from fastapi import Request
 from fastapi.concurrency import run_in_threadpool
 from python_multipart.exceptions import FormParserError
-from starlette.datastructures import FormData, UploadFile
+from starlette.datastructures import UploadFile
 from starlette.formparsers import MultiPartException, MultiPartParser
 from starlette.requests import ClientDisconnect
 
@@ -59,20 +60,39 @@ def check_file_size(byte_count: int) -> None:
 async def stream_limited_body(request: Request) -> AsyncGenerator[bytes]:
     check_file_size(int(request.headers.get("content-length", 0)) - MULTIPART_OVERHEAD_BYTES)
     byte_count = 0
-    async for chunk in request.stream():
-        byte_count += len(chunk)
-        check_file_size(byte_count - MULTIPART_OVERHEAD_BYTES)
-        yield chunk
+    try:
+        async for chunk in request.stream():
+            byte_count += len(chunk)
+            check_file_size(byte_count - MULTIPART_OVERHEAD_BYTES)
+            yield chunk
+    except ClientDisconnect as error:
+        raise BadRequestError("invalid_upload", "The body is incomplete") from error
 
 
-async def parse_form(request: Request) -> FormData:
-    if not request.headers.get("content-type", "").startswith("multipart/form-data"):
-        raise BadRequestError("invalid_upload", "Content-Type must be multipart/form-data")
+@asynccontextmanager
+async def open_form_file(request: Request) -> AsyncIterator[UploadFile]:
     parser = MultiPartParser(request.headers, stream_limited_body(request), max_files=1)
     try:
-        return await parser.parse()
-    except (MultiPartException, FormParserError, ClientDisconnect) as error:
+        form = await parser.parse()
+    except (MultiPartException, FormParserError) as error:
         raise BadRequestError("invalid_upload", "The multipart body is malformed") from error
+    try:
+        upload = form.get("file")
+        if not isinstance(upload, UploadFile):
+            raise BadRequestError("invalid_upload", "The body has no complete part named file")
+        yield upload
+    finally:
+        await form.close()
+
+
+@asynccontextmanager
+async def open_body_file(request: Request) -> AsyncIterator[UploadFile]:
+    with TemporaryFile() as file:
+        upload = UploadFile(file, size=0)
+        async for chunk in stream_limited_body(request):
+            await upload.write(chunk)
+        await upload.seek(0)
+        yield upload
 
 
 async def write_upload(upload: UploadFile, kind: MediaKind, path: Path) -> None:
@@ -95,17 +115,15 @@ async def write_upload(upload: UploadFile, kind: MediaKind, path: Path) -> None:
 async def stage_upload(
     request: Request, kind: MediaKind, settings: Settings
 ) -> AsyncIterator[Path]:
-    """Yield the path of the request's complete `file` part. It is deleted unless it was moved."""
+    """Yield the path of the request's complete file. It is deleted unless it was moved."""
     path = get_staging_directory(settings) / uuid4().hex
-    form = await parse_form(request)
+    is_form = request.headers.get("content-type", "").startswith("multipart/form-data")
+    open_upload = open_form_file if is_form else open_body_file
     try:
-        upload = form.get("file")
-        if not isinstance(upload, UploadFile):
-            raise BadRequestError("invalid_upload", "The body has no complete part named file")
-        await write_upload(upload, kind, path)
+        async with open_upload(request) as upload:
+            await write_upload(upload, kind, path)
         yield path
     finally:
-        await form.close()
         await run_in_threadpool(path.unlink, missing_ok=True)
 
 

@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy.orm import Mapped, mapped_column
@@ -12,3 +13,5 @@ class MediaFile(Base):
 
     member_id: Mapped[UUID] = mapped_column(primary_key=True)
     media_id: Mapped[UUID] = mapped_column(primary_key=True)
+    # When the purge first found no media item for the file.
+    unreferenced_at: Mapped[datetime | None]

@@ -1,13 +1,10 @@
 """Authorizes and records media files. A file's key is the id of its media item."""
 
-import time
-from contextlib import suppress
-from datetime import timedelta
 from pathlib import Path
 from uuid import UUID
 
 from fastapi.responses import FileResponse
-from sqlalchemy import ColumnElement, delete, exists, select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -22,13 +19,10 @@ from siteround.jobs.storage import record_field_work
 from siteround.media.files import (
     MEDIA_FORMATS,
     get_media_path,
-    get_staging_directory,
     move_staged_file,
 )
 from siteround.media.models import MediaFile
 from siteround.settings import Settings
-
-STAGED_FILE_RETENTION = timedelta(days=1)
 
 
 def get_media(
@@ -100,25 +94,3 @@ def open_company_file(
 ) -> FileResponse:
     media, job = get_media(session, member_id, media_id, is_visible_to_company(company_id))
     return build_file_response(settings, media, job)
-
-
-def purge_unreferenced_files(session: Session, settings: Settings) -> None:
-    is_referenced = exists().where(
-        Media.id == MediaFile.media_id,
-        Media.job_row_id == Job.row_id,
-        Job.member_id == MediaFile.member_id,
-    )
-    deleted_rows = session.execute(
-        delete(MediaFile).where(~is_referenced).returning(MediaFile.member_id, MediaFile.media_id)
-    )
-    for member_id, media_id in deleted_rows:
-        get_media_path(settings, member_id, media_id).unlink(missing_ok=True)
-
-
-def purge_staged_files(settings: Settings) -> None:
-    """Delete the files that a killed API process left behind."""
-    cutoff = time.time() - STAGED_FILE_RETENTION.total_seconds()
-    for path in get_staging_directory(settings).glob("*"):
-        with suppress(FileNotFoundError):
-            if path.stat().st_mtime < cutoff:
-                path.unlink()

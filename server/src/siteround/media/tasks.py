@@ -1,6 +1,6 @@
 from celery import shared_task
 
-from siteround.media.service import purge_staged_files, purge_unreferenced_files
+from siteround.media.retention import purge_staged_files, purge_unreferenced_files
 from siteround.runtime import open_transaction
 from siteround.settings import Settings
 

@@ -18,6 +18,7 @@ def upgrade() -> None:
         "media_files",
         sa.Column("member_id", sa.Uuid(), nullable=False),
         sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.Column("unreferenced_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("member_id", "media_id", name=op.f("pk_media_files")),
     )
     op.create_table(
