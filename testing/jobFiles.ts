@@ -52,7 +52,7 @@ export async function buildJobFile(
 }
 
 /** Returns the city job, half done, with three photos and a voice clip. */
-export function buildLoggedJob(): Job {
+export function buildVisitedJob(): Job {
   const job = recordVisits(buildCityJob(), ['done', 'done', 'failed']);
   const [firstId, secondId] = job.stops.map(stop => stop.id);
   const media = [

@@ -5,7 +5,6 @@ import { computeBaseline } from '../domain/sync/baseline';
 import {
   buildEditOperations,
   buildPutOperations,
-  serializePayload,
 } from '../domain/sync/operations';
 import type { Baseline, Operation } from '../domain/sync/types';
 import type { Database, SqlStatement } from '../platform/database';
@@ -31,7 +30,7 @@ export function buildOutboxInsert(
   baseline: Baseline | null = null,
 ): SqlStatement {
   const now = new Date().toISOString();
-  const payloadJson = serializePayload(payload);
+  const payloadJson = JSON.stringify(payload);
   return buildInsert('outbox', {
     id: createId(),
     jobId: payload.jobId,

@@ -54,6 +54,16 @@ describe.each(SQLITE_VERSIONS)(
       expect(await selectJob(database, job.id)).toStrictEqual(job);
     });
 
+    it('reads back the text after a NUL in a note', async () => {
+      const { jobs, job, database } = await createFixture();
+
+      await jobs.editJob(job.id, buildNoteEdit(0, 'Gate\0code'));
+
+      expect(getNotes((await selectJob(database, job.id))!)).toEqual([
+        'Gate\ufffdcode',
+      ]);
+    });
+
     it('queues a put, a patch and a delete in order', async () => {
       const { jobs, listQueuedOps } = await createFixture();
       const job = await jobs.addJob(buildJob({ stopCount: 1 }));

@@ -1,9 +1,8 @@
 import { Buffer } from 'buffer';
 import iconv from 'iconv-lite';
 import isUtf8 from 'isutf8';
+import { REPLACEMENT_CHARACTER } from '../text';
 import { FileError } from './FileError';
-
-const REPLACEMENT_CHARACTER = '\ufffd';
 
 /** Decodes valid UTF-8 as UTF-8, and other bytes as CP949. */
 export function decodeText(bytes: Uint8Array): string {

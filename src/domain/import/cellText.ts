@@ -1,3 +1,5 @@
+import { exceedsLength, sanitizeText, truncateText } from '../text';
+
 /** Matches text that needs more than trimming. Most cells do not. */
 const IRREGULAR_TEXT_PATTERN = /[^ -~\u00c0-\u024f가-힣]| {2}|^ ?'/;
 const CONTROL_CHARACTER_PATTERN =
@@ -15,8 +17,8 @@ export function cleanCell(cell: string): string {
     return cell.trim();
   }
   const isEscaped = cell.startsWith("'") && FORMULA_PATTERN.test(cell);
-  return (isEscaped ? cell.slice(1) : cell)
-    .replace(CONTROL_CHARACTER_PATTERN, '')
+  const text = isEscaped ? cell.slice(1) : cell;
+  return sanitizeText(text.replace(CONTROL_CHARACTER_PATTERN, ''))
     .normalize('NFC')
     .replace(/[^\S\n]+/g, ' ')
     .replace(/ ?\n ?/g, '\n')
@@ -41,7 +43,7 @@ export function getRowText(cells: string[]): string {
     .filter(Boolean)
     .join(', ')
     .replace(/\n/g, ' ');
-  return text.length > MAX_ROW_TEXT_LENGTH
-    ? `${text.slice(0, MAX_ROW_TEXT_LENGTH)}…`
+  return exceedsLength(text, MAX_ROW_TEXT_LENGTH)
+    ? `${truncateText(text, MAX_ROW_TEXT_LENGTH)}…`
     : text;
 }

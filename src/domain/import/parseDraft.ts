@@ -6,6 +6,7 @@ import {
   MAX_PLACE_LABEL_LENGTH,
 } from '../job/limits';
 import { isValidWindow } from '../job/validation';
+import { exceedsLength } from '../text';
 import { parseDegrees, parseDwellMin } from './numberCells';
 import { parseTime, parseWindow, type TimeWindow } from './timeCells';
 import {
@@ -35,7 +36,9 @@ function isBlank(text: string): boolean {
 function findLengthProblem(draft: RowDraft): RowProblem | null {
   const getLimit = (field: StopField): number =>
     MAX_TEXT_LENGTHS[field] ?? MAX_VALUE_LENGTH;
-  const field = STOP_FIELDS.find(name => draft[name].length > getLimit(name));
+  const field = STOP_FIELDS.find(name =>
+    exceedsLength(draft[name], getLimit(name)),
+  );
   return field ? { code: 'too_long', field, limit: getLimit(field) } : null;
 }
 

@@ -4,6 +4,10 @@ export function isStopFinished({ status }: Stop): boolean {
   return status === 'done' || status === 'skipped' || status === 'failed';
 }
 
+export function isArrivalStatus(status: StopStatus): boolean {
+  return status === 'arrived' || status === 'done' || status === 'failed';
+}
+
 /** A stop that was logged before its withdrawal arrived stays in the job. */
 export function isStopWithdrawn(stop: Stop): boolean {
   return stop.withdrawnAt !== null && stop.status === 'pending';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { sanitizeText } from '../text';
 import type { WallClockTime } from '../time/types';
 import {
   MAX_DWELL_MIN,
@@ -8,14 +9,16 @@ import {
   MAX_PLACE_LABEL_LENGTH,
 } from './limits';
 
-export const jobNameSchema = z.string().trim().min(1).max(MAX_JOB_NAME_LENGTH);
+const textSchema = z.string().overwrite(sanitizeText);
+
+export const jobNameSchema = textSchema.trim().min(1).max(MAX_JOB_NAME_LENGTH);
 export const dwellMinSchema = z.int().min(0).max(MAX_DWELL_MIN);
-export const noteSchema = z.string().max(MAX_NOTE_LENGTH);
+export const noteSchema = textSchema.max(MAX_NOTE_LENGTH);
 export const wallClockTimeSchema = z.iso.time({ precision: -1 });
 
 export const placeSchema = z.object({
-  label: z.string().max(MAX_PLACE_LABEL_LENGTH),
-  address: z.string().max(MAX_PLACE_ADDRESS_LENGTH),
+  label: textSchema.max(MAX_PLACE_LABEL_LENGTH),
+  address: textSchema.max(MAX_PLACE_ADDRESS_LENGTH),
   lat: z.number().min(-90).max(90),
   lng: z.number().min(-180).max(180),
 });

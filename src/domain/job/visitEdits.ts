@@ -1,7 +1,7 @@
 import { updateRoute } from './legs';
 import { MAX_ENTRIES_PER_STOP } from './limits';
 import { replaceStop } from './stopEdits';
-import { getStop, isStopRouted } from './stopQueries';
+import { getStop, isArrivalStatus, isStopRouted } from './stopQueries';
 import type {
   Job,
   Media,
@@ -39,12 +39,11 @@ export function setStopStatus(
   const { status, reason = null, now } = change;
   const stop = getStop(job, stopId);
   const instant = now.toISOString();
-  const impliesArrival = status !== 'pending' && status !== 'skipped';
   return updateVisit(job, stop, {
     status,
     statusAt: status === 'pending' ? null : instant,
     statusReason: reason,
-    arrivedAt: impliesArrival ? (stop.arrivedAt ?? instant) : null,
+    arrivedAt: isArrivalStatus(status) ? (stop.arrivedAt ?? instant) : null,
   });
 }
 
@@ -62,7 +61,7 @@ export function restoreStopStatus(job: Job, previousStop: Stop): Job {
 /** Adds `entry` to its stop, or replaces the entry that has its id. */
 export function saveEntry(job: Job, entry: StopEntry): Job {
   dwellMinSchema.parse(entry.dwellMin);
-  noteSchema.parse(entry.note);
+  const note = noteSchema.parse(entry.note);
   const stop = getStop(job, entry.stopId);
   const otherEntries = stop.entries.filter(({ id }) => id !== entry.id);
   if (otherEntries.length >= MAX_ENTRIES_PER_STOP) {
@@ -70,7 +69,7 @@ export function saveEntry(job: Job, entry: StopEntry): Job {
       `stop ${stop.id} already has ${MAX_ENTRIES_PER_STOP} entries`,
     );
   }
-  const entries = sortByCreation([...otherEntries, entry]);
+  const entries = sortByCreation([...otherEntries, { ...entry, note }]);
   return updateVisit(job, stop, { entries });
 }
 

@@ -1,5 +1,6 @@
 import { MEDIA_FORMATS } from '../job/factories';
 import type { Job, Media } from '../job/types';
+import { truncateText } from '../text';
 
 export const JOB_FILE_EXTENSION = '.route-job';
 export const JOB_FILE_MIME_TYPE = 'application/vnd.siteround.route-job+zip';
@@ -10,11 +11,17 @@ export const MANIFEST_ENTRY_NAME = 'job.json';
 /** The characters that Windows, Android or a file URL do not accept in a name. */
 const RESERVED_CHARACTER_PATTERN = /[<>:"/\\|?*#%]|[^ -~\u00a1-\uffff]/g;
 
+/** 58 code points of 4 bytes, the date and the extension fit in 255 bytes. */
+const MAX_NAME_LENGTH = 58;
+
 export function getJobFileName({
   name,
   date,
 }: Pick<Job, 'name' | 'date'>): string {
-  const safeName = name.replace(RESERVED_CHARACTER_PATTERN, ' ');
+  const safeName = truncateText(name, MAX_NAME_LENGTH).replace(
+    RESERVED_CHARACTER_PATTERN,
+    ' ',
+  );
   const baseName = `${date} ${safeName}`.replace(/[ .]+/g, ' ').trim();
   return `${baseName}${JOB_FILE_EXTENSION}`;
 }

@@ -70,7 +70,7 @@ const stopSchema = z
     status: z.enum(STOP_STATUSES).default('pending'),
     statusAt: optionalInstantSchema,
     statusReason: z.enum(STATUS_REASONS).nullable().default(null),
-    arrivedAt: optionalInstantSchema,
+    arrivedAt: instantSchema.nullish(),
     withdrawnAt: optionalInstantSchema,
     travelDurationS: legAmountSchema.nullable().default(null),
     travelDistanceM: legAmountSchema.nullable().default(null),

@@ -4,12 +4,13 @@ import { FileError } from '../files/FileError';
 import { updateDerivedFields } from '../job/derivedFields';
 import { createJob, getMediaPath } from '../job/factories';
 import { MAX_ENTRIES_PER_STOP } from '../job/limits';
+import { isArrivalStatus } from '../job/stopQueries';
 import type { Job, Stop } from '../job/types';
 import { sortByCreation } from '../job/visitEdits';
 import { SCHEMA_VERSION } from './format';
 import { type Manifest, manifestSchema, versionSchema } from './manifestSchema';
 
-export interface ParsedManifest {
+interface ParsedManifest {
   job: Job;
   entryNamesByMediaId: Map<string, string>;
 }
@@ -62,7 +63,16 @@ function convertManifest(manifest: Manifest, now: Date): ParsedManifest {
       throw new FileError({ code: 'invalid_job', path: `stops.${index}.id` });
     }
     const ids = { id: createId(), jobId: job.id };
-    stopsByFileId.set(stop.id, { ...stop, ...ids, entries: [], media: [] });
+    // The job's state derives from arrivedAt, which job.json may omit.
+    const { arrivedAt = isArrivalStatus(stop.status) ? stop.statusAt : null } =
+      stop;
+    stopsByFileId.set(stop.id, {
+      ...stop,
+      ...ids,
+      arrivedAt,
+      entries: [],
+      media: [],
+    });
   });
 
   const entryIds = createSortedIds(manifest.entries.length);

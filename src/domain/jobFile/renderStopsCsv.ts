@@ -3,6 +3,7 @@ import { MAX_DWELL_MIN, MAX_NOTE_LENGTH } from '../job/limits';
 import { getDisplayStatus } from '../job/stopQueries';
 import type { Job, Stop, StopEntry } from '../job/types';
 import type { Schedule } from '../schedule/types';
+import { exceedsLength } from '../text';
 import { formatEta } from './renderManifest';
 
 const HEADERS = [
@@ -40,7 +41,9 @@ function mergeEntries(
 function getEntryCells({ entries }: Stop): (string | number | null)[] {
   const fittingCount = entries.filter((_, index) => {
     const [dwellMin, note] = mergeEntries(entries.slice(0, index + 1));
-    return Number(dwellMin) <= MAX_DWELL_MIN && note.length <= MAX_NOTE_LENGTH;
+    return (
+      Number(dwellMin) <= MAX_DWELL_MIN && !exceedsLength(note, MAX_NOTE_LENGTH)
+    );
   }).length;
   return [
     ...mergeEntries(entries.slice(0, fittingCount)),

@@ -7,20 +7,8 @@ import type { Operation, StopDocument } from './types';
 /** The size at which items and batches split. */
 export const MAX_PAYLOAD_BYTES = 1_000_000;
 
-// With the `u` flag, the surrogate range matches only unpaired surrogates.
-const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
-
 export function isEditOperation({ op }: Pick<Operation, 'op'>): boolean {
   return op === 'job.put' || op === 'job.patch';
-}
-
-/** Replaces what PostgreSQL cannot store, so that no note is rejected for it. */
-export function serializePayload(payload: object): string {
-  return JSON.stringify(payload, (_key, value: unknown) =>
-    typeof value === 'string'
-      ? value.replace(UNSTORABLE_CHARACTERS, '\ufffd')
-      : value,
-  );
 }
 
 function measureBytes(value: object): number {

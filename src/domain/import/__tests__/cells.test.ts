@@ -95,6 +95,7 @@ it.each([
   ['decomposed accents', 'Yrjo\u0308nkatu 25', 'Yrjönkatu 25'],
   ['no-break spaces', 'Bulevardi\u00a0 8', 'Bulevardi 8'],
   ['invisible characters', '\u200bBulevardi 8\0', 'Bulevardi 8'],
+  ['an unpaired surrogate', 'Bulevardi 8 \ud83d', 'Bulevardi 8 \ufffd'],
   ['a formula escape', "'=1+1", '=1+1'],
   ['an ordinary apostrophe', "'s-Gravenhof 2", "'s-Gravenhof 2"],
 ])('cleans a cell with %s', (_kind, cell, expected) => {

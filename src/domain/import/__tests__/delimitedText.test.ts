@@ -133,3 +133,11 @@ describe('limits', () => {
     expect(source.readBytes).not.toHaveBeenCalled();
   });
 });
+
+it('accepts a note of 1,000 emoji', async () => {
+  const note = '😀'.repeat(1000);
+
+  const { rows } = await parseContent(`address,note\nBulevardi 8,${note}`);
+
+  expect(rows).toMatchObject([{ note }]);
+});

@@ -4,6 +4,7 @@ import {
   MAX_PLACE_ADDRESS_LENGTH,
   MAX_PLACE_LABEL_LENGTH,
 } from '../../job/limits';
+import { truncateText } from '../../text';
 import type { ImportedStop } from '../types';
 import type { LookupResult } from './types';
 
@@ -74,8 +75,8 @@ export function createStopPlace(
     ? stop.address
     : mergeAddress(stop.address, candidate, isExactMatch);
   return {
-    label: label.slice(0, MAX_PLACE_LABEL_LENGTH),
-    address: address.slice(0, MAX_PLACE_ADDRESS_LENGTH),
+    label: truncateText(label, MAX_PLACE_LABEL_LENGTH),
+    address: truncateText(address, MAX_PLACE_ADDRESS_LENGTH),
     lat: candidate.lat,
     lng: candidate.lng,
   };

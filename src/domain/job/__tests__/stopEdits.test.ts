@@ -90,3 +90,11 @@ it.each(['09:00', '08:59'])('rejects the window 09:00–%s', windowEnd => {
     `windowEnd must be after windowStart 09:00, got ${windowEnd}`,
   );
 });
+
+it('replaces an unpaired surrogate in a label, which no URL can hold', () => {
+  const place = buildPlace({ label: 'Cafe \ud83d' });
+
+  const job = updateStopDetails(buildRoutedJob(), 'a', { place });
+
+  expect(job.stops[0].place.label).toBe('Cafe \ufffd');
+});

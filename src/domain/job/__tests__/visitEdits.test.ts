@@ -18,7 +18,7 @@ it('edits an entry of a stop that has five', () => {
   const job = buildJobWithFiveEntries();
   const entry = { ...job.stops[0].entries[0], note: 'Side door' };
 
-  expect(saveEntry(job, entry).stops[0].entries).toContain(entry);
+  expect(saveEntry(job, entry).stops[0].entries).toContainEqual(entry);
 });
 
 it('keeps the arrival time when an arrived stop is marked done', () => {

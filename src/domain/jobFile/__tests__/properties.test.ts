@@ -7,7 +7,7 @@ import {
 } from '../../../../testing/builders';
 import {
   buildJobFile,
-  buildLoggedJob,
+  buildVisitedJob,
   buildMediaBytes,
 } from '../../../../testing/jobFiles';
 import {
@@ -133,7 +133,7 @@ it('imports every position from the stops.csv that it exported', async () => {
 });
 
 it('gives the whole job or a named error for a corrupt archive', async () => {
-  const bytes = await buildJobFile(buildLoggedJob());
+  const bytes = await buildJobFile(buildVisitedJob());
   const expected = await importContent(bytes);
 
   await fc.assert(
@@ -148,7 +148,7 @@ it('gives the whole job or a named error for a corrupt archive', async () => {
 });
 
 it('gives a job that exports again, or a named error, for an edited job.json', async () => {
-  const entries = await readZip(await buildJobFile(buildLoggedJob()));
+  const entries = await readZip(await buildJobFile(buildVisitedJob()));
 
   await fc.assert(
     fc.asyncProperty(generateMutations(entries['job.json']), async manifest => {

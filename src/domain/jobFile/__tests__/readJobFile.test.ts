@@ -1,8 +1,8 @@
 import { buildJob, buildPlace } from '../../../../testing/builders';
 import {
   buildJobFile,
-  buildLoggedJob,
   buildMediaBytes,
+  buildVisitedJob,
 } from '../../../../testing/jobFiles';
 import { buildZip, readZip } from '../../../../testing/zipFiles';
 import { createMemorySource } from '../../files/byteSource';
@@ -11,7 +11,7 @@ import { listMedia } from '../format';
 import { limitJobToScope } from '../limitToScope';
 import { openJobFile } from '../readJobFile';
 
-const job = buildLoggedJob();
+const job = buildVisitedJob();
 let fileBytes;
 let entries;
 
@@ -78,6 +78,14 @@ it('imports a job.json that has only the required fields, in seq order', async (
     'First',
     'Second',
   ]);
+});
+
+it('imports a job as in progress when its visits have only statusAt', async () => {
+  const bytes = await buildEditedFile(({ stops }) =>
+    stops.forEach(stop => delete stop.arrivedAt),
+  );
+
+  expect((await openBytes(bytes)).job.state).toBe('in_progress');
 });
 
 it.each([

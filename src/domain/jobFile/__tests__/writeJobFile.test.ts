@@ -5,7 +5,7 @@ import {
   buildPlace,
   buildStop,
 } from '../../../../testing/builders';
-import { buildJobFile, buildLoggedJob } from '../../../../testing/jobFiles';
+import { buildJobFile, buildVisitedJob } from '../../../../testing/jobFiles';
 import { readZip } from '../../../../testing/zipFiles';
 import { createMemorySource } from '../../files/byteSource';
 import { parseFirstStop } from '../../import/__tests__/parseContent';
@@ -17,7 +17,7 @@ async function exportStop(overrides, options) {
 }
 
 it('holds the three documents and the media, named by stop', async () => {
-  const entries = await readZip(await buildJobFile(buildLoggedJob()));
+  const entries = await readZip(await buildJobFile(buildVisitedJob()));
 
   expect(Object.keys(entries)).toEqual([
     'job.json',
@@ -84,6 +84,15 @@ it('keeps path syntax out of the file name', () => {
   );
 });
 
+it('keeps the file name of a job named with 60 emoji within 255 bytes', () => {
+  const fileName = getJobFileName({
+    name: '😀'.repeat(60),
+    date: '2027-01-08',
+  });
+
+  expect(Buffer.byteLength(fileName)).toBe(253);
+});
+
 describe('stops.csv', () => {
   it('starts with a UTF-8 byte order mark', async () => {
     const entries = await exportStop();
@@ -135,6 +144,14 @@ describe('stops.csv', () => {
       dwellMin: 300,
       note: entry.note,
     });
+  });
+
+  it('imports again with a note of 1,000 emoji', async () => {
+    const note = '😀'.repeat(1000);
+
+    const entries = await exportStop({ entries: [buildEntry({ note })] });
+
+    expect(await parseFirstStop(entries['stops.csv'])).toMatchObject({ note });
   });
 });
 

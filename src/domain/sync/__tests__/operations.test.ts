@@ -11,7 +11,6 @@ import {
   buildEditOperations,
   buildPutOperations,
   MAX_PAYLOAD_BYTES,
-  serializePayload,
 } from '../operations';
 
 function changeFirstStop(job: Job, changes: Partial<Stop>): Job {
@@ -59,7 +58,7 @@ describe('a job of more than 2 MB', () => {
 
   it('splits into puts of at most 1 MB', () => {
     const sizes = payloads.map(payload =>
-      Buffer.byteLength(serializePayload(payload)),
+      Buffer.byteLength(JSON.stringify(payload)),
     );
 
     expect(sizes).toHaveLength(3);

@@ -1,6 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 import { buildJob } from '../../../../testing/builders';
-import { buildLoggedJob } from '../../../../testing/jobFiles';
+import { buildVisitedJob } from '../../../../testing/jobFiles';
 import { noop } from '../../../../testing/noop';
 import { FileError } from '../../../domain/files/FileError';
 import { listMedia } from '../../../domain/jobFile/format';
@@ -9,7 +9,7 @@ import { ExportScreenView } from './ExportScreen.view';
 
 type Story = StoryObj<typeof ExportScreenView>;
 
-const job = buildLoggedJob();
+const job = buildVisitedJob();
 
 export default {
   title: 'Export/Export',

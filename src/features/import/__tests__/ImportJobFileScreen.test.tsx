@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildCompany } from '../../../../testing/builders';
 import { createFakePlatform } from '../../../../testing/createFakePlatform';
-import { buildJobFile, buildLoggedJob } from '../../../../testing/jobFiles';
+import { buildJobFile, buildVisitedJob } from '../../../../testing/jobFiles';
 import { pressButton } from '../../../../testing/pressButton';
 import { listMedia } from '../../../domain/jobFile/format';
 import { StorageFullError } from '../../../platform/files';
@@ -9,7 +9,7 @@ import { renderImport } from './renderImport';
 
 jest.useFakeTimers({ doNotFake: ['setImmediate'] });
 
-const job = buildLoggedJob();
+const job = buildVisitedJob();
 
 async function renderJobFile(bytes, options) {
   const params = { path: 'picked', name: 'Monday.route-job' };

@@ -1,6 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 import { buildJob } from '../../../../testing/builders';
-import { buildLoggedJob } from '../../../../testing/jobFiles';
+import { buildVisitedJob } from '../../../../testing/jobFiles';
 import { noop } from '../../../../testing/noop';
 import { FileError } from '../../../domain/files/FileError';
 import { limitJobToScope } from '../../../domain/jobFile/limitToScope';
@@ -8,7 +8,7 @@ import { ImportJobFileScreenView } from './ImportJobFileScreen.view';
 
 type Story = StoryObj<typeof ImportJobFileScreenView>;
 
-const job = { ...buildLoggedJob(), shared: true };
+const job = { ...buildVisitedJob(), shared: true };
 const fullScope = { maxStopsPerJob: 200, canAddMedia: true };
 
 export default {
