@@ -23,8 +23,8 @@ export interface SyncFixture extends Services {
   handlers: ApiHandlers;
   /** The items of each request to POST /sync. */
   pushedBatches: OutboxItem[][];
-  /** Answers one pushed item. If it throws, the whole request fails. */
-  answerItem: (item: OutboxItem) => ItemResult | Promise<ItemResult>;
+  /** Returns the result of one pushed item. A throw fails the whole request. */
+  respondToItem: (item: OutboxItem) => ItemResult | Promise<ItemResult>;
   acceptItem: (item: OutboxItem) => ItemResult;
   /** Makes `job` the only job in the server's index. */
   serveJob(job: Job, overrides?: Partial<JobSnapshot>): void;
@@ -52,7 +52,7 @@ export async function createSyncFixture({
       fixture.pushedBatches.push(items);
       return {
         epoch: 0,
-        results: await Promise.all(items.map(fixture.answerItem)),
+        results: await Promise.all(items.map(fixture.respondToItem)),
       };
     },
   };
@@ -75,7 +75,7 @@ export async function createSyncFixture({
     job: jobs[0],
     handlers,
     pushedBatches: [],
-    answerItem: acceptItem,
+    respondToItem: acceptItem,
     acceptItem,
     serveJob(job, overrides) {
       const snapshot = buildSnapshot(job, overrides);

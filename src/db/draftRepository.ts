@@ -1,38 +1,42 @@
 import type { SqlStatement } from '../platform/database';
 import type { JobStorage } from './jobStorage';
-import { buildValueWrite, selectValue } from './keyValueRows';
 
-/** Text that stays on this phone, such as a half-typed note. Unlink wipes it. */
+/** The unsaved text of each stop. It is never synced. */
 export interface DraftRepository {
-  getDraft(key: string): Promise<string | null>;
-  saveDraft(key: string, text: string): Promise<void>;
-  deleteDraft(key: string): Promise<void>;
+  getDraft(stopId: string): Promise<string | null>;
+  /** Stores nothing if the stop does not exist, such as after an unlink. */
+  saveDraft(stopId: string, text: string): Promise<void>;
+  deleteDraft(stopId: string): Promise<void>;
 }
 
-/** A key that starts with `${jobId}/` belongs to that job. */
-export function buildJobDraftsDelete(jobId: string): SqlStatement {
-  return { sql: 'DELETE FROM drafts WHERE key LIKE ?', params: [`${jobId}/%`] };
-}
-
-export function createDraftRepository(
-  storage: JobStorage,
-  hasMember: () => boolean,
-): DraftRepository {
-  function writeDraft(key: string, text: string | null): Promise<void> {
-    return storage.runExclusive(async ({ database }) => {
-      // A screen that closes because of an unlink may still save its text.
-      if (hasMember()) {
-        await database.executeBatch([buildValueWrite('drafts', key, text)]);
-      }
-    });
+export function createDraftRepository(storage: JobStorage): DraftRepository {
+  function executeStatement(statement: SqlStatement): Promise<void> {
+    return storage.runExclusive(({ database }) =>
+      database.executeBatch([statement]),
+    );
   }
 
   return {
-    getDraft: key =>
-      storage.runExclusive(({ database }) =>
-        selectValue(database, 'drafts', key),
-      ),
-    saveDraft: writeDraft,
-    deleteDraft: key => writeDraft(key, null),
+    getDraft: stopId =>
+      storage.runExclusive(async ({ database }) => {
+        const [row] = await database.queryRows<{ text: string }>(
+          'SELECT text FROM drafts WHERE stopId = ?',
+          [stopId],
+        );
+        return row?.text ?? null;
+      }),
+
+    saveDraft: (stopId, text) =>
+      executeStatement({
+        sql: `INSERT OR REPLACE INTO drafts (stopId, jobId, text)
+              SELECT id, jobId, ? FROM stops WHERE id = ?`,
+        params: [text, stopId],
+      }),
+
+    deleteDraft: stopId =>
+      executeStatement({
+        sql: 'DELETE FROM drafts WHERE stopId = ?',
+        params: [stopId],
+      }),
   };
 }

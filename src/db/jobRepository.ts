@@ -7,7 +7,6 @@ import {
 } from '../domain/sync/editPermissions';
 import { markJobReturned } from '../domain/sync/returnJob';
 import { updateSyncState } from '../domain/sync/syncState';
-import { buildJobDraftsDelete } from './draftRepository';
 import type { JobStorage, StorageWriter } from './jobStorage';
 import type { RunMemberWrite } from './memberWrites';
 import {
@@ -108,7 +107,6 @@ export function createJobRepository(
         if (job) {
           await writer.removeJob(job, [
             buildRejectedItemsDelete(jobId),
-            buildJobDraftsDelete(jobId),
             buildOutboxInsert({ op: 'job.delete', payload: { jobId } }),
           ]);
         }

@@ -1,9 +1,10 @@
 import { Mutex } from 'async-mutex';
-import type { Job, Media } from '../domain/job/types';
+import type { Job } from '../domain/job/types';
 import { diffStops } from '../domain/sync/diffJob';
 import type { Database, SqlStatement } from '../platform/database';
 import type { FileStore } from '../platform/files';
 import { buildJobWrites, selectJob } from './jobRows';
+import { buildOrphanInsert, deleteOrphanFiles } from './orphanFiles';
 import { buildDelete } from './statements';
 
 const MAX_CACHED_JOBS = 16;
@@ -56,13 +57,6 @@ export function createJobStorage(
     }
   }
 
-  /** The rows are already gone, so a failure here must not fail the write. */
-  async function deleteMediaFiles(media: Media[]): Promise<void> {
-    await Promise.all(
-      media.map(item => files.deletePath(item.localUri).catch(() => null)),
-    );
-  }
-
   const writer: StorageWriter = {
     database,
 
@@ -78,18 +72,27 @@ export function createJobStorage(
       const diff = diffStops(before, after);
       const jobWrites = buildJobWrites(before, after, diff);
       if (jobWrites.length + statements.length > 0) {
-        await database.executeBatch([...jobWrites, ...statements]);
+        await database.executeBatch([
+          ...jobWrites,
+          ...diff.media.removed.map(buildOrphanInsert),
+          ...statements,
+        ]);
         cacheJob(after);
         onChange({ type: 'job', jobId: after.id, job: after });
-        await deleteMediaFiles(diff.media.removed);
+        await deleteOrphanFiles(database, files, diff.media.removed);
       }
     },
 
     async removeJob(job, statements) {
-      await database.executeBatch([buildDelete('jobs', job.id), ...statements]);
+      const media = job.stops.flatMap(stop => stop.media);
+      await database.executeBatch([
+        buildDelete('jobs', job.id),
+        ...media.map(buildOrphanInsert),
+        ...statements,
+      ]);
       cachedJobs.delete(job.id);
       onChange({ type: 'job', jobId: job.id, job: null });
-      await deleteMediaFiles(job.stops.flatMap(stop => stop.media));
+      await deleteOrphanFiles(database, files, media);
     },
 
     async removeAllJobs(statements) {

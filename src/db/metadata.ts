@@ -2,7 +2,6 @@ import type { Company, Member } from '../domain/company/types';
 import { createId } from '../domain/createId';
 import type { IsoInstant } from '../domain/time/types';
 import type { Database, SqlStatement } from '../platform/database';
-import { buildValueWrite, selectValue } from './keyValueRows';
 
 interface Metadata {
   /** Names this phone as a writer. Unlike its token, it survives relinking. */
@@ -22,15 +21,24 @@ export async function selectMetadata<Key extends keyof Metadata>(
   database: Database,
   key: Key,
 ): Promise<Metadata[Key] | null> {
-  return JSON.parse((await selectValue(database, 'metadata', key)) ?? 'null');
+  const [row] = await database.queryRows<{ value: string }>(
+    'SELECT value FROM metadata WHERE key = ?',
+    [key],
+  );
+  return row ? JSON.parse(row.value) : null;
 }
 
+/** A null `value` deletes the key. */
 export function buildMetadataWrite<Key extends keyof Metadata>(
   key: Key,
   value: Metadata[Key] | null,
 ): SqlStatement {
-  const json = value === null ? null : JSON.stringify(value);
-  return buildValueWrite('metadata', key, json);
+  return value === null
+    ? { sql: 'DELETE FROM metadata WHERE key = ?', params: [key] }
+    : {
+        sql: 'INSERT OR REPLACE INTO metadata (key, value) VALUES (?, ?)',
+        params: [key, JSON.stringify(value)],
+      };
 }
 
 export async function getOrCreateId(

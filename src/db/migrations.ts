@@ -107,9 +107,15 @@ const MIGRATIONS: string[][] = [
       stopJson TEXT NOT NULL,
       PRIMARY KEY (jobId, seq)
     )`,
+    // stopId has no foreign key, so that Undo restores a stop with its draft.
     `CREATE TABLE drafts (
-      key TEXT PRIMARY KEY NOT NULL,
-      value TEXT NOT NULL
+      stopId TEXT PRIMARY KEY NOT NULL,
+      jobId TEXT NOT NULL REFERENCES jobs (id) ON DELETE CASCADE,
+      text TEXT NOT NULL
+    )`,
+    `CREATE TABLE orphanFiles (
+      id TEXT PRIMARY KEY NOT NULL,
+      localUri TEXT NOT NULL
     )`,
   ],
 ];

@@ -84,15 +84,6 @@ export function selectRejectedChanges(
   );
 }
 
-/** An upload that was running when the app exited starts again. */
-export function requeueInterruptedUploads(database: Database): Promise<void> {
-  return database.executeBatch([
-    {
-      sql: "UPDATE media SET uploadState = 'queued' WHERE uploadState = 'uploading'",
-    },
-  ]);
-}
-
 export async function hasMediaRow(
   database: Database,
   mediaId: string,

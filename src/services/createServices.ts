@@ -9,13 +9,12 @@ import {
   createDraftRepository,
   type DraftRepository,
 } from '../db/draftRepository';
+import { initializeStorage } from '../db/initializeStorage';
 import { createJobQueries, type JobQueries } from '../db/jobQueries';
 import { createJobRepository, type JobRepository } from '../db/jobRepository';
 import { createJobStorage } from '../db/jobStorage';
 import { createMemberWriteRunner } from '../db/memberWrites';
 import { getOrCreateId } from '../db/metadata';
-import { migrateDatabase } from '../db/migrations';
-import { requeueInterruptedUploads } from '../db/syncQueries';
 import { createUnsentChanges, type UnsentChanges } from '../db/unsentChanges';
 import { TEMPORARY_DIRECTORY } from '../platform/files';
 import type { Platform } from '../platform/types';
@@ -65,11 +64,10 @@ export async function createServices(
   const queryClient = createQueryClient();
 
   await Promise.all([
-    migrateDatabase(database),
+    initializeStorage(database, files),
     persistSettings(settings, platform.settingsStorage),
     files.deletePath(TEMPORARY_DIRECTORY),
   ]);
-  await requeueInterruptedUploads(database);
   const installationId = await getOrCreateId(database, 'installationId');
 
   const apiOptions: ApiClientOptions = {
@@ -117,10 +115,7 @@ export async function createServices(
     queryClient,
     jobs,
     jobQueries: createJobQueries(database),
-    drafts: createDraftRepository(
-      storage,
-      () => store.getState().member !== null,
-    ),
+    drafts: createDraftRepository(storage),
     media: createMediaService(context, jobs, runMemberWrite),
     account: createAccountService(context),
     sync,

@@ -54,11 +54,9 @@ function wipeDevice(context: SyncContext): Promise<void> {
   // Ending the session aborts sync, and makes every later write fail.
   store.setState({ session: null });
   return storage.runExclusive(async writer => {
-    // Without this pragma, deleted rows stay readable in the file's free pages.
-    await writer.database.queryRows('PRAGMA secure_delete = ON');
     await writer.removeAllJobs([
       { sql: 'DELETE FROM outbox' },
-      { sql: 'DELETE FROM drafts' },
+      { sql: 'DELETE FROM orphanFiles' },
       {
         sql: "DELETE FROM metadata WHERE key NOT IN ('installationId', 'linkIdempotencyKey')",
       },

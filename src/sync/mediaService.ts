@@ -1,7 +1,10 @@
+import { Buffer } from 'buffer';
 import { Semaphore } from 'async-mutex';
+import { ApiError, UNREACHABLE } from '../api/client';
 import { createNotUploadedError } from '../api/media';
 import type { JobRepository } from '../db/jobRepository';
 import type { RunMemberWrite } from '../db/memberWrites';
+import { buildOrphanInsert } from '../db/orphanFiles';
 import { hasMediaRow } from '../db/syncQueries';
 import { updateUploadFields } from '../db/syncWrites';
 import { createId } from '../domain/createId';
@@ -9,17 +12,18 @@ import { createMedia } from '../domain/job/factories';
 import { MAX_MEDIA_BYTES } from '../domain/job/limits';
 import type { Media } from '../domain/job/types';
 import { addMedia } from '../domain/job/visitEdits';
-import { TEMPORARY_DIRECTORY } from '../platform/files';
+import { type FileStore, TEMPORARY_DIRECTORY } from '../platform/files';
 import type { SyncContext } from './types';
 
 const CONCURRENT_DOWNLOADS = 3;
+const FILE_PREFIX_BYTES = 64;
 
 export interface CapturedFile extends Pick<
   Media,
   'stopId' | 'kind' | 'durationS'
 > {
   jobId: string;
-  /** A `FileStore` path. The file is moved, and stays there after a failure. */
+  /** A `FileStore` path. The file is moved, unless the call rejects. */
   path: string;
 }
 
@@ -28,6 +32,14 @@ export interface MediaService {
   /** Resolves once the file is at `item.localUri`, downloading it if needed. */
   ensureLocalFile(item: Media): Promise<void>;
   retryUpload(jobId: string, mediaId: string): Promise<void>;
+}
+
+/** A captive portal responds with status 200 and an HTML page. */
+async function assertNotHtml(files: FileStore, path: string): Promise<void> {
+  const prefix = Buffer.from(await files.readBytes(path, 0, FILE_PREFIX_BYTES));
+  if (/^\s*</.test(prefix.toString())) {
+    throw new ApiError(UNREACHABLE, 'response body is HTML, not a media file');
+  }
 }
 
 export function createMediaService(
@@ -41,6 +53,7 @@ export function createMediaService(
     const temporaryPath = `${TEMPORARY_DIRECTORY}/${createId()}`;
     try {
       await mediaClient.downloadFile(key, temporaryPath);
+      await assertNotHtml(files, temporaryPath);
       await storage.runExclusive(async ({ database }) => {
         if (!(await hasMediaRow(database, item.id))) {
           throw new Error(`media ${item.id} was deleted during its download`);
@@ -61,6 +74,9 @@ export function createMediaService(
         );
       }
       const item = createMedia({ stopId, kind, durationS }, new Date());
+      await storage.runExclusive(({ database }) =>
+        database.executeBatch([buildOrphanInsert(item)]),
+      );
       await files.moveFile(path, item.localUri);
       try {
         await jobs.editJob(jobId, job => addMedia(job, item));

@@ -40,7 +40,7 @@ async function createLinkedFixture() {
   fixture.job = await fixture.jobs.addJob(
     buildJob({ stops: [buildStop({ media: [photo] })] }),
   );
-  await fixture.drafts.saveDraft('note', 'Half-typed');
+  await fixture.drafts.saveDraft(fixture.job.stops[0].id, 'Half-typed');
   return fixture;
 }
 
@@ -230,7 +230,7 @@ describe('unlinking', () => {
     async route => {
       const fixture = await createLinkedFixture();
       fixture.serveJob(buildJob({ id: 'new-job' }));
-      fixture.answerItem = ({ id }) => ({
+      fixture.respondToItem = ({ id }) => ({
         id,
         status: 'conflict',
         serverCopy: buildSnapshot(fixture.job),
@@ -257,7 +257,7 @@ describe('unlinking', () => {
     await Promise.allSettled([
       fixture.account.unlinkDevice(),
       fixture.jobs.addJob(buildJob()),
-      fixture.drafts.saveDraft('note', 'Late'),
+      fixture.drafts.saveDraft(fixture.job.stops[0].id, 'Late'),
     ]);
 
     expect(await listStoredRows(fixture)).toEqual(['installationId']);

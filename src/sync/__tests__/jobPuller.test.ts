@@ -27,7 +27,7 @@ function serveTombstone({ handlers, job }: SyncFixture) {
 async function createFixtureWithUnsentEdit() {
   const fixture = await createSyncFixture();
   await fixture.jobs.editJob(fixture.job.id, buildStatusEdit(0, 'done'));
-  fixture.answerItem = buildFailure();
+  fixture.respondToItem = buildFailure();
   return fixture;
 }
 
@@ -64,7 +64,11 @@ describe('a pull', () => {
 
   it('fetches a job whose accepted revision skipped a write', async () => {
     const fixture = await createFixtureWithUnsentEdit();
-    fixture.answerItem = ({ id }) => ({ id, status: 'accepted', revision: 3 });
+    fixture.respondToItem = ({ id }) => ({
+      id,
+      status: 'accepted',
+      revision: 3,
+    });
     fixture.serveJob(renameJob(fixture.job), { revision: 3 });
 
     await fixture.sync.syncNow();
@@ -188,7 +192,7 @@ describe.each([
     expect(await fixture.jobs.getJob(fixture.job.id)).not.toBeNull();
   });
 
-  it('still learns of a withdrawal', async () => {
+  it('still receives a withdrawal', async () => {
     const { syncAndUpload, jobs, job, serveJob } = await createFixture();
     serveJob({
       ...job,

@@ -1,3 +1,4 @@
+import { Buffer } from 'buffer';
 import {
   buildCompany,
   buildJob,
@@ -33,12 +34,10 @@ async function createFixture(overrides: Partial<Media> = {}) {
   return Object.assign(fixture, {
     photo,
     files,
-    uploadFile: jest
-      .spyOn(fileTransfer, 'uploadFile')
-      .mockResolvedValue({
-        status: 200,
-        body: JSON.stringify({ key: photo.id, revision: 2 }),
-      }),
+    uploadFile: jest.spyOn(fileTransfer, 'uploadFile').mockResolvedValue({
+      status: 200,
+      body: JSON.stringify({ key: photo.id, revision: 2 }),
+    }),
     getPhoto: async () =>
       (await fixture.jobs.getJob(job.id))!.stops[0].media[0],
     async addCapture() {
@@ -75,7 +74,7 @@ describe('the upload queue', () => {
 
   it('waits until the edits of the job are accepted', async () => {
     const fixture = await createFixture();
-    fixture.answerItem = buildFailure();
+    fixture.respondToItem = buildFailure();
     await fixture.addCapture();
 
     await fixture.syncAndUpload();
@@ -101,7 +100,7 @@ describe('the upload queue', () => {
     },
   );
 
-  it('does not take the answer of a captive portal for a receipt', async () => {
+  it('treats the response of a captive portal as a failure', async () => {
     const { syncAndUpload, uploadFile, getPhoto } = await createFixture();
     uploadFile.mockResolvedValue({ status: 200, body: '<html>Sign in</html>' });
 
@@ -171,7 +170,7 @@ describe('the upload queue', () => {
     },
   );
 
-  it('lets other files pass a file that always fails', async () => {
+  it('uploads the other files when one always fails', async () => {
     const { syncAndUpload, uploadFile, addCapture, photo, unsentChanges } =
       await createFixture({ createdAt: '2020-01-01T00:00:00.000Z' });
     const { id: key } = await addCapture();
@@ -259,6 +258,19 @@ describe('ensureLocalFile', () => {
     await expect(media.ensureLocalFile(photo)).rejects.toMatchObject({
       code: 'media_not_uploaded',
     });
+  });
+
+  it('does not store the page of a captive portal as the file', async () => {
+    const { media, photo, files, downloadFile } =
+      await createFixtureWithRemoteFile();
+    downloadFile.mockImplementation(async ({ path }) => {
+      await files.appendBytes(path, Buffer.from('\n<!doctype html>'));
+      return { status: 200 };
+    });
+
+    await expect(media.ensureLocalFile(photo)).rejects.toThrow('is HTML');
+
+    expect(files.bytesByPath.size).toBe(0);
   });
 
   it('keeps no file whose job was deleted before the download ended', async () => {

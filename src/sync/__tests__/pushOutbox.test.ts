@@ -19,7 +19,7 @@ import { buildSnapshot } from '../../../testing/storeJobs';
 import { STOP_STATUSES } from '../../domain/job/types';
 
 function rejectItems(fixture: SyncFixture, code: string, op = 'job.patch') {
-  fixture.answerItem = item =>
+  fixture.respondToItem = item =>
     item.op === op
       ? { id: item.id, status: 'rejected', code, message: '' }
       : fixture.acceptItem(item);
@@ -95,9 +95,9 @@ describe('pushing the outbox', () => {
   it('keeps the job pending until an edit made during the push is accepted', async () => {
     const fixture = await createFixtureWithEdit();
     const { sync, jobs, job } = fixture;
-    fixture.answerItem = async item => {
+    fixture.respondToItem = async item => {
       await jobs.editJob(job.id, buildStatusEdit(1, 'failed'));
-      fixture.answerItem = buildFailure();
+      fixture.respondToItem = buildFailure();
       return fixture.acceptItem(item);
     };
     fixture.serveJob(buildStatusEdit(0, 'done')(job), { revision: 3 });
@@ -152,7 +152,7 @@ describe('an item that cannot be sent', () => {
   }
 
   function failFirstJob(fixture: SyncFixture, fail: () => never) {
-    fixture.answerItem = item =>
+    fixture.respondToItem = item =>
       item.payload.jobId === fixture.job.id ? fail() : fixture.acceptItem(item);
   }
 
@@ -182,7 +182,7 @@ describe('an item that cannot be sent', () => {
     });
   });
 
-  it('lets another job pass within two retries when it crashes the server', async () => {
+  it('blocks another job for at most two retries when it crashes the server', async () => {
     const fixture = await createFixtureWithEdit();
     failFirstJob(fixture, buildFailure());
     const secondJobId = await syncWithSecondJob(fixture);
@@ -200,7 +200,11 @@ describe('a conflict', () => {
   it('marks the job, and stops sending its items', async () => {
     const fixture = await createFixtureWithEdit();
     const serverCopy = buildSnapshot(buildRenameEdit('Replanned')(fixture.job));
-    fixture.answerItem = ({ id }) => ({ id, status: 'conflict', serverCopy });
+    fixture.respondToItem = ({ id }) => ({
+      id,
+      status: 'conflict',
+      serverCopy,
+    });
 
     await fixture.sync.syncNow();
     await fixture.sync.syncNow();
@@ -217,7 +221,11 @@ describe('a conflict', () => {
     const serverCopy = buildSnapshot(
       (await fixture.jobs.getJob(fixture.job.id))!,
     );
-    fixture.answerItem = ({ id }) => ({ id, status: 'conflict', serverCopy });
+    fixture.respondToItem = ({ id }) => ({
+      id,
+      status: 'conflict',
+      serverCopy,
+    });
 
     await fixture.sync.syncNow();
 
@@ -256,7 +264,7 @@ describe('a rejected change', () => {
     expect(await fixture.unsentChanges.listRejectedChanges()).toEqual([]);
   });
 
-  it("gives way to the company's copy when it is discarded", async () => {
+  it("is replaced by the company's copy when it is discarded", async () => {
     const { sync, jobs, job, serveJob, unsentChanges, changeId } =
       await createFixtureWithRejection();
     serveJob(job, { revision: 1 });

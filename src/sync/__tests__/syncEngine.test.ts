@@ -52,7 +52,7 @@ async function startEngine() {
 
 async function startEngineWithFailedPush() {
   const fixture = await startEngine();
-  fixture.answerItem = buildFailure();
+  fixture.respondToItem = buildFailure();
   await fixture.jobs.editJob(fixture.job.id, buildStatusEdit(0, 'done'));
   await advanceTime();
   return fixture;
@@ -102,7 +102,7 @@ describe('the sync engine', () => {
 
   it('keeps the queue and turns read-only when the contract has ended', async () => {
     const fixture = await startEngine();
-    fixture.answerItem = buildFailure('contract_inactive', 403);
+    fixture.respondToItem = buildFailure('contract_inactive', 403);
     fixture.handlers['GET /company'] = () =>
       buildProfile(buildCompany({ contractState: 'expired' }));
 
@@ -130,7 +130,7 @@ describe('backoff', () => {
     const fixture = await startEngineWithFailedPush();
     const delaysS: number[] = [];
     let previousTime = Date.now();
-    fixture.answerItem = () => {
+    fixture.respondToItem = () => {
       delaysS.push((Date.now() - previousTime) / SECOND_MS);
       previousTime = Date.now();
       return buildFailure()();
@@ -163,7 +163,7 @@ describe('backoff', () => {
     async trigger => {
       const fixture = await startEngineWithFailedPush();
       await advanceTime((5 + 30 + 120 + 5) * SECOND_MS);
-      fixture.answerItem = fixture.acceptItem;
+      fixture.respondToItem = fixture.acceptItem;
 
       if (trigger === 'reconnect') {
         fixture.platform.connectivity.setState({ isOnline: false });
@@ -218,7 +218,7 @@ describe('change events', () => {
     [{ type: 'company' }, ['get /company']],
     [{ type: 'resync' }, ['get /company', 'get /jobs']],
     [{ type: 'unknown' }, []],
-  ])('answer %j with %j', async (event, expectedRoutes) => {
+  ])('of the form %j cause the requests %j', async (event, expectedRoutes) => {
     const { routes } = await startEngine();
 
     await receiveEvent(event);

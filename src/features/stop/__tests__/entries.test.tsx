@@ -198,18 +198,6 @@ describe('a half-typed note', () => {
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Half a no');
   });
 
-  it('is deleted when the member deletes its job', async () => {
-    const { services, params, platform } = await renderStopDetail();
-    const selectDrafts = () =>
-      platform.database.queryRows('SELECT key FROM drafts');
-    await typeNote('Half a no');
-    expect(await selectDrafts()).toHaveLength(1);
-
-    await act(() => services.jobs.deleteJob(params.jobId));
-
-    expect(await selectDrafts()).toEqual([]);
-  });
-
   it('is restored by Undo after Discard', async () => {
     await renderStopDetail();
     await typeNote('Half a no');

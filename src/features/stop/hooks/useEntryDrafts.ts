@@ -5,18 +5,17 @@ import type { StopParams } from '../../../navigation/types';
 import { useServices } from '../../../services/ServicesContext';
 import type { EntryDraft } from '../entryDrafts';
 
-function getDraftKey({ jobId, stopId }: StopParams): string {
-  return `${jobId}/entries/${stopId}`;
+function getDraftsQueryKey(stopId: string): string[] {
+  return ['entryDrafts', stopId];
 }
 
-export function useEntryDrafts(
-  params: StopParams,
-): UseQueryResult<EntryDraft[]> {
+export function useEntryDrafts({
+  stopId,
+}: StopParams): UseQueryResult<EntryDraft[]> {
   const { drafts } = useServices();
-  const key = getDraftKey(params);
   return useQuery<EntryDraft[]>({
-    queryKey: [key],
-    queryFn: async () => JSON.parse((await drafts.getDraft(key)) ?? '[]'),
+    queryKey: getDraftsQueryKey(stopId),
+    queryFn: async () => JSON.parse((await drafts.getDraft(stopId)) ?? '[]'),
     // The cache holds the only copy of a draft that could not be stored.
     gcTime: Infinity,
     // A covered screen does not render on each keystroke in the editor.
@@ -30,23 +29,25 @@ interface DraftWriter {
   hasWriteFailed: boolean;
 }
 
-/** Requires that `useEntryDrafts(params)` has loaded. */
-export function useDraftWriter(params: StopParams): DraftWriter {
+/** Requires that `useEntryDrafts` has loaded the stop's drafts. */
+export function useDraftWriter({ stopId }: StopParams): DraftWriter {
   const { drafts, queryClient } = useServices();
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
-  const key = getDraftKey(params);
+  const queryKey = getDraftsQueryKey(stopId);
 
   return {
     hasWriteFailed,
     async writeDraft(entryId, draft) {
-      const stopDrafts = (queryClient.getQueryData<EntryDraft[]>([key]) ?? [])
+      const stopDrafts = (
+        queryClient.getQueryData<EntryDraft[]>(queryKey) ?? []
+      )
         .filter(storedDraft => storedDraft.entryId !== entryId)
         .concat(draft ?? []);
-      queryClient.setQueryData([key], stopDrafts);
+      queryClient.setQueryData(queryKey, stopDrafts);
       try {
         await (stopDrafts.length > 0
-          ? drafts.saveDraft(key, JSON.stringify(stopDrafts))
-          : drafts.deleteDraft(key));
+          ? drafts.saveDraft(stopId, JSON.stringify(stopDrafts))
+          : drafts.deleteDraft(stopId));
         setHasWriteFailed(false);
       } catch {
         setHasWriteFailed(true);

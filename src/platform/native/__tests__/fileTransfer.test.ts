@@ -1,5 +1,6 @@
 import { fileTransfer } from '../fileTransfer';
 import { contentByPath, downloadFile, seedFile } from './fakeFileSystem';
+import { installFakeXhr, type XhrEventName } from './fakeXhr';
 
 jest.mock('react-native-fs', () => require('./fakeFileSystem'));
 
@@ -12,21 +13,8 @@ const request = {
 };
 
 describe('uploadFile', () => {
-  function startUpload(eventName: 'onload' | 'onerror' | 'ontimeout') {
-    const append = jest.fn();
-    const xhr = {
-      status: 403,
-      responseText: 'refused',
-      open: jest.fn(),
-      setRequestHeader: jest.fn(),
-      send(this: Record<typeof eventName, () => void>) {
-        this[eventName]();
-      },
-    };
-    Object.assign(globalThis, {
-      XMLHttpRequest: jest.fn(() => xhr),
-      FormData: jest.fn(() => ({ append })),
-    });
+  function startUpload(eventName: XhrEventName) {
+    const { xhr, append } = installFakeXhr(eventName);
     return { xhr, append, result: fileTransfer.uploadFile(request) };
   }
 
