@@ -24,7 +24,7 @@ export interface FakePlatform extends Platform {
 }
 
 export const JPEG_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 0xe0, 0xff, 0xd9);
-export const M4A_BYTES = Uint8Array.from('\0\0\0\x10ftypM4A \0\0\0\0', char =>
+const M4A_BYTES = Uint8Array.from('\0\0\0\x10ftypM4A \0\0\0\0', char =>
   char.charCodeAt(0),
 );
 

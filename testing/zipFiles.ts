@@ -4,7 +4,7 @@ import JSZip from 'jszip';
 const DIRECTORY_ENTRY_SIGNATURE = 'PK\x01\x02';
 const DECLARED_SIZE_OFFSET = 24;
 
-export type ZipEntries = Record<string, string | Uint8Array>;
+type ZipEntries = Record<string, string | Uint8Array>;
 
 export function buildZip(entries: ZipEntries): Promise<Uint8Array> {
   const zip = new JSZip();

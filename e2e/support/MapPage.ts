@@ -42,7 +42,7 @@ export function buildMapScene(
   };
 }
 
-/** Opens the built map page from file://, and hosts it as Android's WebView does. */
+/** Opens the built map page from file://, and hosts it as the app's WebView does. */
 export class MapPage {
   constructor(
     readonly page: Page,
@@ -55,7 +55,7 @@ export class MapPage {
     await this.page.addInitScript(`
       window.mapEvents = [];
       window.dispatchMapMessage = data =>
-        document.dispatchEvent(new MessageEvent('message', { data }));
+        window.dispatchEvent(new MessageEvent('message', { data }));
       window.ReactNativeWebView = {
         postMessage(message) {
           mapEvents.push({ ...JSON.parse(message), timeMs: performance.now() });

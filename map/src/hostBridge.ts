@@ -16,17 +16,12 @@ export function postEvent(event: MapEvent): void {
 export function addCommandListener(
   listener: (command: MapCommand) => void,
 ): void {
-  // Android's WebView dispatches a non-bubbling event on the document, and iOS
-  // dispatches on the window. Only the capture phase receives both.
-  window.addEventListener(
-    'message',
-    ({ source, data }) => {
-      const isFromHost = source === null || source === window.parent;
-      const command = isFromHost ? parseMapCommand(data) : null;
-      if (command) {
-        listener(command);
-      }
-    },
-    { capture: true },
-  );
+  window.addEventListener('message', ({ source, data }) => {
+    // A script that the app injects dispatches events without a source.
+    const isFromHost = source === null || source === window.parent;
+    const command = isFromHost ? parseMapCommand(data) : null;
+    if (command) {
+      listener(command);
+    }
+  });
 }

@@ -31,7 +31,7 @@ interface RoutePin {
   route: MapRoute;
 }
 
-export interface PinOverlay {
+interface PinOverlay {
   setScene(scene: MapScene): void;
 }
 

@@ -7,7 +7,7 @@ export type Schemas = components['schemas'];
 const REQUEST_TIMEOUT_MS = 15_000;
 const MIN_BYTES_PER_MS = 8;
 
-/** The code of every failure in which the API itself did not answer. */
+/** The code of every failure in which the API itself did not respond. */
 export const UNREACHABLE = 'unreachable';
 
 export class ApiError extends Error {
@@ -58,7 +58,7 @@ export function createApiClient({
   client.interceptors.response.use(
     response => {
       const isJson = typeof response.data === 'object' && response.data;
-      // A captive portal answers 200 with HTML.
+      // A captive portal responds with status 200 and HTML.
       if (response.status !== 204 && !isJson) {
         throw new ApiError(UNREACHABLE, 'response body is not JSON');
       }

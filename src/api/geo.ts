@@ -1,3 +1,4 @@
+import { getCoordinates } from '../domain/geo/coordinates';
 import type { Coordinates, TravelMatrix } from '../domain/geo/types';
 import type { RoadLeg } from '../domain/job/types';
 import type { ApiClient, Schemas } from './client';
@@ -7,11 +8,6 @@ export type NearbyAddresses = Schemas['NearbyResponse'];
 
 // Below the limit of 500, so that a batch of misspelled rows stays within the timeout.
 const MAX_QUERIES_PER_REQUEST = 200;
-
-/** Drops the label and address of a `Place`, which the server does not need. */
-function getCoordinates({ lat, lng }: Coordinates): Coordinates {
-  return { lat, lng };
-}
 
 /** Returns one result per query, in order. `near` only ranks candidates. */
 export async function geocodeQueries(

@@ -65,7 +65,7 @@ export function createMediaClient(
           mimeType: MEDIA_FORMATS[item.kind].mimeType,
           timeoutMs: getTransferTimeoutMs(byteCount),
         });
-        // Parsing fails on the answer of a captive portal or a proxy.
+        // Parsing fails on the response of a captive portal or a proxy.
         const schema = response.status === 200 ? receiptSchema : errorSchema;
         return { ...response, data: schema.parse(JSON.parse(response.body)) };
       });

@@ -1,3 +1,4 @@
+import { getCoordinates } from '../domain/geo/coordinates';
 import type { Coordinates } from '../domain/geo/types';
 import { getLegKey, getRoutePlaces, type RoadLegs } from '../domain/job/legs';
 import { isStopRouted } from '../domain/job/stopQueries';
@@ -13,7 +14,7 @@ export function listMissingLegPoints(job: Job): Coordinates[] {
     .map(leg => !leg?.legPolyline);
   return places
     .filter((_, index) => isLegMissing[index - 1] || isLegMissing[index])
-    .map(({ lat, lng }) => ({ lat, lng }));
+    .map(getCoordinates);
 }
 
 /** Makes at most one request. The result omits legs that have no road route. */

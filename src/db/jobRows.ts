@@ -135,7 +135,7 @@ export function buildJobWrites(
     ...buildTableWrites('stops', { ...stops, removed: [] }, encodeStopRow),
     ...buildTableWrites('entries', entries, entry => ({ ...entry })),
     ...buildTableWrites('media', media, item => ({ ...item })),
-    // Last, so that the cascade spares children that moved to another stop.
+    // Last, so that the cascade does not delete children that moved to another stop.
     ...stops.removed.map(stop => buildDelete('stops', stop.id)),
   ];
 }

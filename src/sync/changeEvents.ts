@@ -3,7 +3,7 @@ import type { Unsubscribe } from '../platform/subscription';
 import { getRetryDelayMs } from './backoff';
 import type { SyncContext } from './types';
 
-export interface EventConnection {
+interface EventConnection {
   /** Does nothing while a socket is open or opening. */
   connect(): void;
   disconnect(): void;

@@ -16,7 +16,7 @@ import { isEditOperation } from '../domain/sync/operations';
 import { getNextRevision, updateSyncState } from '../domain/sync/syncState';
 import type { SqlStatement } from '../platform/database';
 
-export type ItemOutcome = QueuedItem & ItemResult;
+type ItemOutcome = QueuedItem & ItemResult;
 
 /** The server applied none of the job's items from a blocking result on. */
 function isBlocking(result: ItemResult): boolean {

@@ -53,7 +53,7 @@ export class RetryingTask {
     return this.requestRun();
   }
 
-  /** Aborts the current attempt, and forgets earlier failures. */
+  /** Aborts the current attempt, and clears the failure state. */
   reset(): void {
     this.abortController.abort();
     this.abortController = new AbortController();

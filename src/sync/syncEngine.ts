@@ -16,7 +16,7 @@ export interface SyncEngine {
    * whether all three succeeded. Uploads continue afterwards.
    */
   syncNow(): Promise<boolean>;
-  /** Syncs, and replaces the socket, which may have died in the background. */
+  /** Syncs, and replaces the socket, which may have disconnected in the background. */
   handleForeground(): void;
   /** Sends new outbox items and files. Those that failed keep their backoff. */
   requestPush(): void;

@@ -9,7 +9,7 @@ import { getErrorCode, RetryingTask } from './retryingTask';
 import type { SyncContext, TaskRun } from './types';
 import { createUploadQueue } from './uploadQueue';
 
-export interface SyncTasks {
+interface SyncTasks {
   account: RetryingTask;
   push: RetryingTask;
   pull: RetryingTask;

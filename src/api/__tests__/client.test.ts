@@ -53,7 +53,7 @@ describe('the API client', () => {
     },
   );
 
-  it('treats a server that never answers as unreachable', async () => {
+  it('treats a server that never responds as unreachable', async () => {
     const { api } = await createFixture(() => {});
 
     await expect(api.get('/company', { timeout: 1 })).rejects.toMatchObject({

@@ -1,5 +1,5 @@
 /** Why a stop list or a job file is refused, with the message's parameters. */
-export type FileProblem =
+type FileProblem =
   | { code: 'too_large' | 'too_large_uncompressed'; limitMb: number }
   | {
       code: 'too_many_entries' | 'too_many_rows' | 'too_many_columns';

@@ -19,7 +19,7 @@ function parseSample(sample: string, delimiter: string): string[][] {
 }
 
 /** In a list without a header, ", " is the punctuation of an address. */
-function splitsColumns(rows: string[][], delimiter: string): boolean {
+function isColumnDelimiter(rows: string[][], delimiter: string): boolean {
   if (delimiter === '\t') {
     return rows.some(cells => cells.length > 1);
   }
@@ -40,7 +40,7 @@ function detectDelimiter(sample: string): string {
     const header = findHeaderRow(rows);
     const hasColumns = header
       ? rows[header.index].length > 1
-      : splitsColumns(rows, delimiter);
+      : isColumnDelimiter(rows, delimiter);
     return { delimiter, hasColumns, fieldCount: header?.fieldCount ?? 0 };
   });
   const [best] = candidates

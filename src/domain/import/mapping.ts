@@ -31,7 +31,7 @@ export function getDataRows(
   return hasHeader ? rows.slice(1) : rows;
 }
 
-/** Identifies a header set, under which its mapping is remembered. */
+/** Identifies a header set, under which its mapping is stored. */
 export function getHeaderKey({ rows, defaultMapping }: StopTable): string {
   return defaultMapping.fields
     .map((_, index) => normalizeHeader(rows[0][index] ?? ''))

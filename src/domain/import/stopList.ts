@@ -5,7 +5,7 @@ import { parseRows } from './parseRows';
 import { readStopTable } from './stopTable';
 import type { ImportedStop, ParsedRow, RowResult } from './types';
 
-export interface StopListSummary {
+interface StopListSummary {
   rows: ImportedStop[];
   skippedRowNumbers: number[];
   invalidRowNumbers: number[];

@@ -67,13 +67,13 @@ function createStopTable(allRows: string[][], isDelimited: boolean): StopTable {
 }
 
 /** A column with no header and few numbers is a cover sheet or a list of names. */
-function unmapProse(table: StopTable): StopTable {
+function clearNonAddressMapping(table: StopTable): StopTable {
   const { hasHeader, fields } = table.defaultMapping;
-  const isProse =
+  const isNonAddressText =
     !hasHeader &&
     table.rows.filter(cells => /\d/.test(cells.join())).length <=
       table.rows.length / 2;
-  return isProse
+  return isNonAddressText
     ? {
         ...table,
         defaultMapping: { hasHeader, fields: fields.map(() => null) },
@@ -94,7 +94,7 @@ export async function readStopTable(source: ByteSource): Promise<StopTable> {
   const table = hasSignature(ZIP_SIGNATURE)
     ? createStopTable(await readWorkbookRows(source), false)
     : parseStopText(decodeText(await readAllBytes(source)));
-  return unmapProse(table);
+  return clearNonAddressMapping(table);
 }
 
 /** Parses delimited text, or one address per line. Throws `FileError`. */

@@ -1,7 +1,6 @@
 import type { WallClockTime } from '../time/types';
+import { MINUTES_PER_DAY } from '../time/wallClock';
 import { foldText } from './cellText';
-
-export const MINUTES_PER_DAY = 24 * 60;
 
 const CANONICAL_TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 const DATE_PREFIX_PATTERN = /^\d{1,4}[-./] ?\d{1,2}[-./] ?\d{1,4}\.?[ t]/;
@@ -17,7 +16,7 @@ const CLOCK_PATTERNS = [
   /^(\d{1,2})(\d{2})?$/,
 ];
 
-/** A lone hour from 1 to 6 means the afternoon as often as not. */
+/** An hour from 1 to 6 without a meridiem can be AM or PM. */
 const AMBIGUOUS_HOUR_PATTERN = /^[1-6]( ?시.*)?$/;
 
 const RANGE_PATTERN =

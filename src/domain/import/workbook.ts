@@ -3,9 +3,10 @@ import { type CellObject, read, SSF, utils, type WorkSheet } from 'xlsx';
 import { BYTES_PER_MB, type ByteSource } from '../files/byteSource';
 import { FileError } from '../files/FileError';
 import { openZip } from '../files/openZip';
+import { MINUTES_PER_DAY } from '../time/wallClock';
 import { hasContent } from './cellText';
 import { MAX_READ_ROW_COUNT, MAX_WORKBOOK_UNCOMPRESSED_MB } from './limits';
-import { formatMinuteOfDay, MINUTES_PER_DAY } from './timeCells';
+import { formatMinuteOfDay } from './timeCells';
 
 const XML_PART_PATTERN = /\.(xml|rels)$/i;
 const TIME_FORMAT_PATTERN = /h|m:s/i;
@@ -17,7 +18,7 @@ const LARGE_WORKBOOK_BYTES = 16 * BYTES_PER_MB;
 
 /**
  * Returns the workbook's XML parts as an uncompressed archive. The inflater of
- * `xlsx` trusts declared sizes, so it never receives compressed data.
+ * `xlsx` does not verify declared sizes, so it never receives compressed data.
  */
 async function inflateWorkbook(source: ByteSource): Promise<Uint8Array> {
   const reader = await openZip(source, MAX_WORKBOOK_UNCOMPRESSED_MB);

@@ -58,7 +58,7 @@ function setIncomingLeg(stop: Stop, roadLeg: RoadLeg | undefined): Stop {
 }
 
 /** Sets every leg from `roadLegs`, and clears the legs that it lacks. */
-function assignRoadLegs(job: Job, roadLegs: RoadLegs): Job {
+export function replaceRoadLegs(job: Job, roadLegs: RoadLegs): Job {
   let origin = job.start;
   const stops = job.stops.map(stop => {
     if (!isStopRouted(stop)) {
@@ -78,7 +78,7 @@ function assignRoadLegs(job: Job, roadLegs: RoadLegs): Job {
  * with legs that were fetched before the job was edited.
  */
 export function addRoadLegs(job: Job, roadLegs: RoadLegs): Job {
-  return assignRoadLegs(job, new Map([...collectRoadLegs(job), ...roadLegs]));
+  return replaceRoadLegs(job, new Map([...collectRoadLegs(job), ...roadLegs]));
 }
 
 /**
@@ -89,5 +89,5 @@ export function updateRoute(job: Job, changes: Partial<Job>): Job {
   const stops = (changes.stops ?? job.stops).map((stop, seq) =>
     stop.seq === seq ? stop : { ...stop, seq },
   );
-  return assignRoadLegs({ ...job, ...changes, stops }, collectRoadLegs(job));
+  return replaceRoadLegs({ ...job, ...changes, stops }, collectRoadLegs(job));
 }

@@ -4,7 +4,7 @@ import { getStop, isStopPending } from './stopQueries';
 import type { Job, Stop } from './types';
 import { isValidWindow, placeSchema } from './validation';
 
-export type StopDetails = Pick<Stop, 'place' | 'windowStart' | 'windowEnd'>;
+type StopDetails = Pick<Stop, 'place' | 'windowStart' | 'windowEnd'>;
 
 function assertValidWindow({ windowStart, windowEnd }: Stop): void {
   if (!isValidWindow(windowStart, windowEnd)) {

@@ -1,4 +1,4 @@
-import type { Coordinates } from '../geo/types';
+import { getCoordinates } from '../geo/coordinates';
 import { getRoutePlaces } from '../job/legs';
 import {
   findCurrentStop,
@@ -14,10 +14,6 @@ interface MapRouteOptions {
   /** Highlights the current stop and leg. Defaults to a job in progress. */
   isDriving?: boolean;
   color?: string;
-}
-
-function pickCoordinates({ lat, lng }: Coordinates): Coordinates {
-  return { lat, lng };
 }
 
 function getPinStatus(stop: Stop, currentStop?: Stop): MapPin['status'] {
@@ -39,7 +35,7 @@ function getLegPhase(destination?: Stop, currentStop?: Stop): MapLeg['phase'] {
 }
 
 function buildLegs(job: Job, currentStop?: Stop): MapLeg[] {
-  const points = getRoutePlaces(job).map(pickCoordinates);
+  const points = getRoutePlaces(job).map(getCoordinates);
   const routedStops = job.stops.filter(isStopRouted);
   return points.slice(1).map((destination, index) => {
     const stop: Stop | undefined = routedStops[index];
@@ -79,8 +75,8 @@ export function buildMapRoute(
   return {
     id: job.id,
     color: options.color ?? null,
-    start: pickCoordinates(job.start),
-    end: job.end && pickCoordinates(job.end),
+    start: getCoordinates(job.start),
+    end: job.end && getCoordinates(job.end),
     pins: job.stops.filter(stop => !isStopWithdrawn(stop)).map(buildPin),
     legs: buildLegs(job, currentStop),
   };

@@ -5,6 +5,7 @@ import {
   getIncomingRoadLeg,
   getLegKey,
   getRoutePlaces,
+  replaceRoadLegs,
   type RoadLegs,
 } from '../job/legs';
 import { reorderStops } from '../job/stopEdits';
@@ -19,7 +20,6 @@ import {
   getMovableStops,
   type PlaceMatrix,
 } from './jobProblem';
-import { replaceRoadLegs } from './routePlan';
 import { solveRoute } from './solver/solveRoute';
 import type { OptimizeResult, Task } from './types';
 

@@ -1,9 +1,8 @@
 import {
-  addRoadLegs,
   collectRoadLegs,
   getRoutePlaces,
+  replaceRoadLegs,
   type RoadLegs,
-  updateRoute,
 } from '../job/legs';
 import { reorderStops } from '../job/stopEdits';
 import { getDisplayStatus, getDwellMin } from '../job/stopQueries';
@@ -18,12 +17,6 @@ export interface RoutePlan {
 
 export class StalePlanError extends Error {
   name = 'StalePlanError';
-}
-
-/** Sets every leg from `roadLegs`, and clears the legs that it lacks. */
-export function replaceRoadLegs(job: Job, roadLegs: RoadLegs): Job {
-  const emptyJob = { ...job, stops: [], endLeg: null };
-  return addRoadLegs(updateRoute(emptyJob, { stops: job.stops }), roadLegs);
 }
 
 export function getRoutePlan(job: Job): RoutePlan {

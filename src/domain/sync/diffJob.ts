@@ -55,8 +55,14 @@ export function diffFields<Fields extends object>(
 /** Compares the stops, entries and media of two copies of a job. */
 export function diffStops(before: Job | null, after: Job): StopsDiff {
   const stops = diffById(before?.stops ?? [], after.stops);
-  const beforeStops = [...stops.removed, ...stops.changed.map(c => c.before)];
-  const afterStops = [...stops.added, ...stops.changed.map(c => c.after)];
+  const beforeStops = [
+    ...stops.removed,
+    ...stops.changed.map(change => change.before),
+  ];
+  const afterStops = [
+    ...stops.added,
+    ...stops.changed.map(change => change.after),
+  ];
   return {
     stops,
     entries: diffById(

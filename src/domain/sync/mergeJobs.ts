@@ -47,12 +47,12 @@ function mergeById<Item extends { id: string }>(
 /** Returns the version of a stop whose status the merged stop takes. */
 function selectStatus(stops: Versions<Stop>, options: MergeOptions): Stop {
   const [chosen, other] = orderByChoice(stops, options.choice);
-  const isOtherFurther =
+  const hasOtherLaterStatus =
     chosen.status === 'pending' ||
     (chosen.status === 'arrived' && isStopFinished(other));
   return (
     findUndisputedVersion(stops, options.baseline, getStatusFingerprint) ??
-    (isOtherFurther ? other : chosen)
+    (hasOtherLaterStatus ? other : chosen)
   );
 }
 

@@ -1,7 +1,8 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import type { IsoDate, WallClockTime } from './types';
 
-export const SECONDS_PER_DAY = 24 * 60 * 60;
+export const MINUTES_PER_DAY = 24 * 60;
+export const SECONDS_PER_DAY = MINUTES_PER_DAY * 60;
 const MS_PER_MINUTE = 60_000;
 
 /** Returns the seconds since midnight. */

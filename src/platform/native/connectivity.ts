@@ -8,7 +8,7 @@ export function createConnectivity(): Connectivity {
   return {
     watchState: listener =>
       NetInfo.addEventListener(({ isConnected, type }) =>
-        // `isConnected` is null while unknown; a request is then worth trying.
+        // `isConnected` is null while unknown; that counts as online.
         listener({ isOnline: isConnected !== false, isWifi: type === 'wifi' }),
       ),
   };

@@ -61,7 +61,7 @@ it('uses the picked candidate of an ambiguous row', async () => {
   );
 });
 
-it('forgets the picked candidate when the address is edited', async () => {
+it('clears the picked candidate when the address is edited', async () => {
   const preview = await createGeocodedPreview('Esplanadi 2');
   preview.pickCandidate(1, 0);
 
@@ -97,7 +97,7 @@ describe('stop limit', () => {
     expect(preview.getStatuses()).toEqual(['ambiguous', 'ok', 'dropped']);
   });
 
-  it('gives the place of a discarded row to the next row', async () => {
+  it('accepts the first dropped row when an ok row is discarded', async () => {
     const preview = await createGeocodedPreview('Katu 1\nKatu 2', {
       maxStopCount: 1,
     });
@@ -196,7 +196,7 @@ it.each([
   ['Kaivokatu 1, rear entrance', true, 'Kaivokatu 1, rear entrance'],
   ['Kaivoktu 1', false, 'Kaivokatu 1, Helsinki'],
   ['Kaivoktu 1 B', false, 'Kaivokatu 1, Helsinki (Kaivoktu 1 B)'],
-])('loses no detail of the door in %s', (address, isExactMatch, expected) => {
+])('keeps the floor and unit of %s', (address, isExactMatch, expected) => {
   expect(
     createStopPlace({ address, name: '' }, buildPlace(), isExactMatch).address,
   ).toBe(expected);

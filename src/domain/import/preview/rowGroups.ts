@@ -24,14 +24,14 @@ export function needsCorrection({ status }: ClassifiedRow): boolean {
   return ['ambiguous', 'failed', 'invalid'].includes(status);
 }
 
-/** A row with a picked candidate stays at the top, so it does not jump away. */
-function needsAttention(row: ClassifiedRow): boolean {
+/** A row with a picked candidate stays in this group, so its index is stable. */
+function needsReview(row: ClassifiedRow): boolean {
   return row.status === 'ok'
     ? row.lookup.status !== 'ok' || row.duplicate !== undefined
     : needsCorrection(row);
 }
 
-/** Returns the rows to list: those that need attention, then the others. */
+/** Returns the rows to list: those that need review, then the others. */
 export function selectVisibleRows(
   rows: ClassifiedRow[],
   group: RowGroup | null,
@@ -40,6 +40,6 @@ export function selectVisibleRows(
     group ? getRowGroup(row) === group : row.status !== 'added',
   );
   return visibleRows
-    .filter(needsAttention)
-    .concat(visibleRows.filter(row => !needsAttention(row)));
+    .filter(needsReview)
+    .concat(visibleRows.filter(row => !needsReview(row)));
 }

@@ -11,7 +11,7 @@ type InsertCheapest = (
 
 /**
  * The cost of an insertion is its detour plus the tour's new time cost. The time
- * cost is slower to compute, so the arc with the shortest detour is priced
+ * cost is slower to compute, so the arc with the shortest detour is evaluated
  * first, and another arc only if its lower bound is cheaper still.
  */
 export function createCheapestInsertion(search: Search): InsertCheapest {
@@ -42,7 +42,7 @@ export function createCheapestInsertion(search: Search): InsertCheapest {
     // At best, the detour and the dwell time replace waiting.
     const minTimeCost = tour.timeCost - waitWeight * dwellTimes[stop];
     let bestTimeCost = evaluator.evaluateInsertion(stop, bestTail, Infinity);
-    // `tails` can repeat an arc. An infinite detour marks it as priced.
+    // `tails` can repeat an arc. An infinite detour marks it as evaluated.
     detours[bestTail] = Infinity;
     for (let index = 0; index < tailCount && bestTimeCost > 0; index++) {
       const tail = tails[index];

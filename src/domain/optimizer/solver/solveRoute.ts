@@ -3,8 +3,8 @@ import type { RoutingProblem, Task } from '../types';
 import { createBudget, getRemainingWork } from './budget';
 import { coarsenProblem, expandCoarseOrder } from './coarsening';
 import { MAX_EXHAUSTIVE_STOPS, searchExhaustively } from './exhaustiveSearch';
+import { solveInfeasibleProblem } from './infeasibleProblem';
 import { runIteratedLocalSearch } from './iteratedLocalSearch';
-import { solveLateDay } from './lateDay';
 import { runLocalSearch } from './localSearch';
 import { runMultiStart } from './multiStart';
 import { createSearch, type Search } from './search';
@@ -54,7 +54,7 @@ export function* solveRoute(problem: RoutingProblem): Task<number[]> {
       : runMultiStart;
   const tour = yield* exploreTours(search, budget.total * EXPLORATION_END);
   if (!search.bestTour) {
-    const order = yield* solveLateDay(search, getTourOrder(tour));
+    const order = yield* solveInfeasibleProblem(search, getTourOrder(tour));
     return selectBestOrder(problem, [inputOrder, order]);
   }
   yield* runIteratedLocalSearch(search, tour, getRemainingWork(budget));

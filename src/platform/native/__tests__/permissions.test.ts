@@ -34,7 +34,7 @@ it.each([
   },
 );
 
-it('remembers a denial on Android after a restart', async () => {
+it('persists a denial on Android across a restart', async () => {
   const { permissions, settingsStorage } = await setUpPermissions(
     'android',
     'denied',

@@ -73,7 +73,10 @@ function* minimizeCost(
   return yield* improveTour(search, 1);
 }
 
-export function* solveLateDay(search: Search, order: number[]): Task<number[]> {
+export function* solveInfeasibleProblem(
+  search: Search,
+  order: number[],
+): Task<number[]> {
   const { problem, budget } = search;
   const hasDeadline = (stop: number): boolean =>
     problem.windowEnds[stop] < problem.windowEnds[0];
