@@ -22,8 +22,9 @@ export function useJobEvents(
   const handleEvent = useEffectEvent(onEvent);
 
   useEffect(() => {
-    let socket: WebSocket;
-    let reconnectTimer: number;
+    let socket: WebSocket | undefined;
+    // Deferred, so that StrictMode's immediate cleanup aborts no handshake.
+    let connectTimer = window.setTimeout(openSocket);
 
     function openSocket(): void {
       const origin = location.origin.replace(/^http/, 'ws');
@@ -40,18 +41,19 @@ export function useJobEvents(
       };
       socket.onclose = ({ reason }) => {
         setState('reconnecting');
-        reconnectTimer = window.setTimeout(openSocket, RECONNECT_DELAY_MS);
+        connectTimer = window.setTimeout(openSocket, RECONNECT_DELAY_MS);
         if (reason === 'unauthorized') {
           queryClient.setQueryData(SESSION_QUERY_KEY, null);
         }
       };
     }
 
-    openSocket();
     return () => {
-      clearTimeout(reconnectTimer);
-      socket.onclose = null;
-      socket.close();
+      clearTimeout(connectTimer);
+      if (socket) {
+        socket.onclose = null;
+        socket.close();
+      }
     };
   }, [queryClient]);
 

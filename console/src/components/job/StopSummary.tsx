@@ -2,7 +2,6 @@ import { Box, Group, Text } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../../../src/components/common/joinDetails';
-import { getShortAddress } from '../../../../src/domain/geo/shortAddress';
 import type { Stop } from '../../../../src/domain/job/types';
 import type { StopSchedule } from '../../../../src/domain/schedule/types';
 import { useFormatter } from '../../../../src/i18n/FormatterContext';
@@ -22,13 +21,14 @@ export function StopSummary({
 }: StopSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { formatDuration, formatScheduleTime, formatWindow } = useFormatter();
+  const { label, address } = stop.place;
   return (
     <Group wrap="nowrap" align="flex-start" flex={1} miw={0}>
       <StopMarker stop={stop} color={late ? 'error' : color} />
       <Box flex={1} miw={0}>
-        <Text fw={600}>{stop.place.label}</Text>
-        <Text size="sm" c="dimmed" title={stop.place.address}>
-          {joinDetails([getShortAddress(stop.place), formatWindow(stop)])}
+        <Text fw={600}>{label}</Text>
+        <Text size="sm" c="dimmed">
+          {joinDetails([address !== label && address, formatWindow(stop)])}
         </Text>
       </Box>
       {arrivalTimeS !== null && (
