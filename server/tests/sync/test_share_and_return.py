@@ -58,6 +58,16 @@ def test_a_shared_job_has_the_plan_without_the_visits(phone, colleague_phone):
     assert [entry["note"] for entry in copied_stop["entries"]] == ["Gate code"]
 
 
+def test_a_note_written_just_before_done_is_not_shared(phone, colleague_phone):
+    first_stop = build_stop(0, status="done", arrivedAt="2027-01-08T09:00:00.000Z")
+    stop = build_stop(1, status="done", arrivedAt="2027-01-08T10:00:00.000Z")
+    stop["entries"] = [build_entry(stop, createdAt="2027-01-08T09:59:00.000Z")]
+
+    phone.push_item(build_share(phone.create_job(stops=[first_stop, stop]), colleague_phone))
+
+    assert colleague_phone.get_only_job()["stops"][1]["entries"] == []
+
+
 def test_a_retried_share_creates_one_copy(phone, colleague_phone):
     item = build_share(phone.create_job(), colleague_phone)
 

@@ -1,6 +1,7 @@
 """Copies the plan of a job for another member."""
 
 from collections.abc import Sequence
+from datetime import datetime
 from uuid import uuid4
 
 from siteround.jobs.schemas import JobDocument, StopDocument
@@ -9,14 +10,16 @@ NO_ROAD_LEG = {"travel_duration_s": None, "travel_distance_m": None, "leg_polyli
 NO_VISIT = {"status": "pending", "status_at": None, "status_reason": None, "arrived_at": None}
 
 
-def copy_stop_plan(stop: StopDocument, seq: int) -> StopDocument:
-    """Entries written before the visit are instructions, and belong to the plan."""
+def copy_stop_plan(stop: StopDocument, seq: int, started_at: datetime | None) -> StopDocument:
+    """A visited stop keeps the entries written before `started_at`, the job's first arrival.
+
+    The stop's own arrival can be too late: Done sets it after the member has written the note.
+    """
     stop_id = uuid4()
-    visited_at = stop.arrived_at or stop.status_at
     entries = [
         entry.model_copy(update={"id": uuid4(), "stop_id": stop_id})
         for entry in stop.entries
-        if visited_at is None or entry.created_at < visited_at
+        if stop.arrived_at is None or started_at is None or entry.created_at < started_at
     ]
     changes = {"id": stop_id, "seq": seq, "entries": entries, "media": [], "withdrawn_at": None}
     return stop.model_copy(update=changes | NO_VISIT)
@@ -24,7 +27,8 @@ def copy_stop_plan(stop: StopDocument, seq: int) -> StopDocument:
 
 def copy_plan(job: JobDocument, stops: Sequence[StopDocument], sender_name: str) -> JobDocument:
     """Return an unvisited job with new ids, over `stops`, which are some or all stops of `job`."""
-    copied_stops = [copy_stop_plan(stop, seq) for seq, stop in enumerate(stops)]
+    started_at = min((stop.arrived_at for stop in job.stops if stop.arrived_at), default=None)
+    copied_stops = [copy_stop_plan(stop, seq, started_at) for seq, stop in enumerate(stops)]
     # The legs of `job` bypass its skipped stops.
     has_same_legs = len(stops) == len(job.stops) and all(stop.status != "skipped" for stop in stops)
     if not has_same_legs:
