@@ -27,9 +27,6 @@ class Console:
         function(self.session, self.admin, self.member.id, *arguments)
         self.session.commit()
 
-    def store_job(self, job):
-        self.call_service(admin_service.store_job, JobDocument.model_validate(job))
-
     def assign_job(self, job):
         self.call_service(admin_service.assign_job, JobDocument.model_validate(job))
 
@@ -61,6 +58,14 @@ def test_an_assigned_job_arrives_as_shared_by_the_admin(console, phone):
     assert phone.get_job(job) == job | {"shared": True, "sharedFrom": "Anna"}
 
 
+def test_an_assigned_job_names_the_console_as_its_writer(console, phone):
+    job = build_job()
+
+    console.assign_job(job)
+
+    assert phone.get_snapshot(job)["changedBy"] == {"kind": "console", "name": "Anna"}
+
+
 def test_assigning_a_job_again_keeps_its_visits(console, phone):
     job = build_job()
     console.assign_job(job)
@@ -78,15 +83,6 @@ def test_a_put_does_not_undo_an_assignment(console, phone):
     phone.push_item(build_put(job, base_revision=1))
 
     assert phone.get_job(job)["sharedFrom"] == "Anna"
-
-
-def test_a_stored_job_conflicts_with_unsent_edits(console, phone):
-    job = phone.create_job()
-
-    console.store_job(job | {"name": "Replanned"})
-
-    server_copy = phone.push_item(build_status_patch(job))["serverCopy"]
-    assert server_copy["changedBy"] == {"kind": "console", "name": "Anna"}
 
 
 @pytest.mark.parametrize(
@@ -161,7 +157,7 @@ def test_visits_to_a_deleted_job_show_it_in_the_console_again(console, phone, se
     assert load_snapshot(session, stored_job).job.stops[0].status == "done"
 
 
-@pytest.mark.parametrize("method_name", ["get_job", "store_job", "assign_job", "delete_job"])
+@pytest.mark.parametrize("method_name", ["get_job", "assign_job", "delete_job"])
 def test_the_admin_of_another_company_cannot_reach_a_job(session, admin, phone, method_name):
     foreign_console = Console(session, admin, phone.member)
 

@@ -20,21 +20,14 @@ from siteround.jobs.storage import save_document
 StopSelection = Literal["all", "unfinished"]
 
 
-def store_job(session: Session, admin: Member, member_id: UUID, document: JobDocument) -> Job:
-    """Create or replace a member's job. Unsent edits of the member's phones then conflict."""
+def assign_job(session: Session, admin: Member, member_id: UUID, document: JobDocument) -> None:
+    """Give a member a job from `admin`. Assigning the same id again changes nothing."""
     owner = get_recipient(session, admin.company_id, member_id)
     context = lock_jobs_for_writing(session, owner, admin.name)
-    stops = [stop.model_copy(update={"seq": seq}) for seq, stop in enumerate(document.stops)]
-    job = find_job(session, member_id, document.id)
-    return save_document(context, job, document.model_copy(update={"stops": stops}))
-
-
-def assign_job(session: Session, admin: Member, member_id: UUID, document: JobDocument) -> Job:
-    """Give a member a job from `admin`. Assigning the same id again changes nothing."""
-    lock_jobs_for_writing(session, get_recipient(session, admin.company_id, member_id), admin.name)
-    assigned = document.model_copy(update={"shared": True, "shared_from": admin.name})
-    job = find_job(session, member_id, document.id)
-    return job or store_job(session, admin, member_id, assigned)
+    if find_job(session, member_id, document.id) is None:
+        stops = [stop.model_copy(update={"seq": seq}) for seq, stop in enumerate(document.stops)]
+        values = {"stops": stops, "shared": True, "shared_from": admin.name}
+        save_document(context, None, document.model_copy(update=values))
 
 
 def lock_company_job(
