@@ -14,7 +14,7 @@ from siteround.settings import Settings
 from tests.factories import Factory
 from tests.mailbox import Mailbox
 
-pytest_plugins = ["tests.phone_fixtures"]
+pytest_plugins = ["tests.phone_fixtures", "tests.region_fixtures"]
 
 
 @pytest.fixture(scope="session")
