@@ -25,13 +25,17 @@ export interface TestCompany {
   member: TestMember;
   colleague: TestMember;
   admin: TestMember & { password: string };
+  extraLinkCodes: string[];
   setContractState(contractState: ContractState): Promise<void>;
   setScope(scope: Partial<Scope>): Promise<void>;
 }
 
-export type CompanyOptions = Partial<
-  Pick<TestCompany, 'name' | 'seatsAllowed'>
->;
+export interface CompanyOptions {
+  name?: string;
+  seatsAllowed?: number;
+  /** Members besides the three named ones. Each has one of `extraLinkCodes`. */
+  extraMemberCount?: number;
+}
 
 function generateLinkCode(): string {
   return Array.from(
@@ -47,7 +51,11 @@ function buildMember(name: string, role: Role): Omit<TestMember, 'id'> {
 
 export async function createTestCompany(
   panelUrl: string,
-  { name = 'Nordic Facilities', seatsAllowed = 5 }: CompanyOptions = {},
+  {
+    name = 'Nordic Facilities',
+    extraMemberCount = 0,
+    seatsAllowed = 5 + extraMemberCount,
+  }: CompanyOptions = {},
 ): Promise<TestCompany> {
   const id = randomUUID();
   const member = buildMember('Mikko Laine', 'member');
@@ -56,6 +64,9 @@ export async function createTestCompany(
     ...buildMember('Anna Virtanen', 'admin'),
     password: 'end-to-end-password',
   };
+  const extraMembers = Array.from({ length: extraMemberCount }, (_, index) =>
+    buildMember(`Member ${index + 1}`, 'member'),
+  );
 
   const panelApi = axios.create({ baseURL: panelUrl, proxy: false });
   const { data: memberIds } = await panelApi.post<string[]>('/companies', {
@@ -63,7 +74,7 @@ export async function createTestCompany(
     name,
     seatsAllowed,
     contractState: 'active',
-    members: [member, colleague, admin].map(seed => ({
+    members: [member, colleague, admin, ...extraMembers].map(seed => ({
       ...seed,
       linkCode: { code: seed.linkCode },
     })),
@@ -80,6 +91,7 @@ export async function createTestCompany(
     member: { ...member, id: memberIds[0] },
     colleague: { ...colleague, id: memberIds[1] },
     admin: { ...admin, id: memberIds[2] },
+    extraLinkCodes: extraMembers.map(({ linkCode }) => linkCode),
     setContractState: contractState => updateAccess({ contractState }),
     setScope: updateAccess,
   };

@@ -1,4 +1,5 @@
 import axios, { AxiosError } from 'axios';
+import { WebSocket } from 'ws';
 import type { Job, JobEdit } from '../../../../src/domain/job/types';
 import type { JobSnapshot } from '../../../../src/domain/sync/types';
 import { TEMPORARY_DIRECTORY } from '../../../../src/platform/files';
@@ -11,7 +12,19 @@ import {
   createFakePlatform,
   type FakePlatform,
 } from '../../../../testing/createFakePlatform';
+import { noop } from '../../../../testing/noop';
 import { waitUntilIdle } from '../../../../testing/waitUntilIdle';
+
+/** Like React Native's, it does not throw an error that has no listener. */
+class PhoneWebSocket extends WebSocket {
+  constructor(url: string) {
+    super(url);
+    this.on('error', noop);
+  }
+}
+
+// React Native provides this global, and Node 20 does not.
+Object.assign(globalThis, { WebSocket: PhoneWebSocket });
 
 /** Wraps each request, and can fail it before or after `sendRequest`. */
 export type RequestInterceptor = <Response>(

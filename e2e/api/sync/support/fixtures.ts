@@ -1,4 +1,3 @@
-import { WebSocket } from 'ws';
 import type { Job } from '../../../../src/domain/job/types';
 import { buildJob } from '../../../../testing/builders';
 import type { TestMember } from '../../../support/company';
@@ -6,9 +5,6 @@ import { test as base } from '../../../support/fixtures';
 import { HeadlessPhone } from './HeadlessPhone';
 
 export { expect } from '../../../support/fixtures';
-
-// React Native provides this global, and Node 20 does not.
-Object.assign(globalThis, { WebSocket });
 
 interface Fixtures {
   /** Consecutive phones use different API processes. */
