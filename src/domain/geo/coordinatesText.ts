@@ -1,5 +1,6 @@
 import type { Coordinates, Place } from './types';
 
+const DECIMAL_COUNT = 6;
 const COORDINATES_PATTERN = /^(-?\d{1,2}\.\d+)[\s,;]+(-?\d{1,3}\.\d+)$/;
 
 /** Reads "latitude, longitude" in decimal degrees; null for any other text. */
@@ -12,16 +13,16 @@ export function parseCoordinates(text: string): Coordinates | null {
   return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat, lng } : null;
 }
 
+export function formatCoordinates({ lat, lng }: Coordinates): string {
+  return `${lat.toFixed(DECIMAL_COUNT)}, ${lng.toFixed(DECIMAL_COUNT)}`;
+}
+
 /** Returns a place that has no street address. */
-export function createPinPlace(
-  { lat, lng }: Coordinates,
-  label: string,
-): Place {
-  const [latText, lngText] = [lat.toFixed(6), lng.toFixed(6)];
+export function createPinPlace(position: Coordinates, label: string): Place {
   return {
     label,
-    address: `${latText},${lngText}`,
-    lat: Number(latText),
-    lng: Number(lngText),
+    address: formatCoordinates(position),
+    lat: Number(position.lat.toFixed(DECIMAL_COUNT)),
+    lng: Number(position.lng.toFixed(DECIMAL_COUNT)),
   };
 }

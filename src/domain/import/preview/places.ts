@@ -1,4 +1,5 @@
 import { getDistance } from 'geolib';
+import { formatCoordinates } from '../../geo/coordinatesText';
 import type { Coordinates, Place } from '../../geo/types';
 import {
   MAX_PLACE_ADDRESS_LENGTH,
@@ -15,7 +16,7 @@ const MAX_PLAUSIBLE_DISTANCE_M = 500_000;
 const UNIT_WORD_PATTERN = /\d|^[a-z]$/;
 
 function createCoordinatePlace({ lat, lng }: Coordinates): Place {
-  const text = `${lat}, ${lng}`;
+  const text = formatCoordinates({ lat, lng });
   return { label: text, address: text, lat, lng };
 }
 
