@@ -28,6 +28,11 @@ export interface CapturedFile extends Pick<
 }
 
 export interface MediaService {
+  /**
+   * Moves `path` to `item.localUri`. The next launch deletes the file unless a
+   * stored job holds `item`.
+   */
+  storeFile(path: string, item: Media): Promise<void>;
   addCapturedFile(file: CapturedFile): Promise<Media>;
   /** Resolves once the file is at `item.localUri`, downloading it if needed. */
   ensureLocalFile(item: Media): Promise<void>;
@@ -65,7 +70,16 @@ export function createMediaService(
     }
   }
 
+  async function storeFile(path: string, item: Media): Promise<void> {
+    await storage.runExclusive(({ database }) =>
+      database.executeBatch([buildOrphanInsert(item)]),
+    );
+    await files.moveFile(path, item.localUri);
+  }
+
   return {
+    storeFile,
+
     async addCapturedFile({ jobId, stopId, kind, durationS, path }) {
       const byteCount = await files.getSizeBytes(path);
       if (byteCount > MAX_MEDIA_BYTES) {
@@ -74,10 +88,7 @@ export function createMediaService(
         );
       }
       const item = createMedia({ stopId, kind, durationS }, new Date());
-      await storage.runExclusive(({ database }) =>
-        database.executeBatch([buildOrphanInsert(item)]),
-      );
-      await files.moveFile(path, item.localUri);
+      await storeFile(path, item);
       try {
         await jobs.editJob(jobId, job => addMedia(job, item));
       } catch (error) {

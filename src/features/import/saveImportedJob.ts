@@ -3,7 +3,7 @@ import {
   type ProgressOptions,
   throwIfAborted,
 } from '../../domain/files/byteSource';
-import type { Job } from '../../domain/job/types';
+import type { Job, Media } from '../../domain/job/types';
 import { listMedia } from '../../domain/jobFile/format';
 import type { JobFileReader } from '../../domain/jobFile/readJobFile';
 import { type FileStore, TEMPORARY_DIRECTORY } from '../../platform/files';
@@ -11,13 +11,14 @@ import { appendInChunks } from '../../platform/storedFiles';
 
 interface SaveOptions extends ProgressOptions {
   files: FileStore;
+  storeFile(path: string, item: Media): Promise<void>;
   addJob(job: Job): Promise<unknown>;
 }
 
 /** Stores the job with all of its media, or else leaves nothing behind. */
 export async function saveImportedJob(
   { job, readMedia }: JobFileReader,
-  { files, addJob, onProgress, signal }: SaveOptions,
+  { files, storeFile, addJob, onProgress, signal }: SaveOptions,
 ): Promise<void> {
   const media = listMedia(job);
   // If the app is killed meanwhile, the next launch deletes this directory.
@@ -29,8 +30,8 @@ export async function saveImportedJob(
       throwIfAborted(signal);
       onProgress?.((index + 1) / media.length);
     }
-    for (const { id, localUri } of media) {
-      await files.moveFile(`${stagingDirectory}/${id}`, localUri);
+    for (const item of media) {
+      await storeFile(`${stagingDirectory}/${item.id}`, item);
     }
     await addJob(job);
   } catch (error) {

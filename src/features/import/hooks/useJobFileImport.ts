@@ -31,6 +31,7 @@ interface JobFileImport extends JobFileImportState {
 export function useJobFileImport(path: string): JobFileImport {
   const {
     jobs,
+    media: { storeFile },
     platform: { files },
   } = useServices();
   const permissions = usePermissions();
@@ -66,7 +67,13 @@ export function useJobFileImport(path: string): JobFileImport {
     try {
       await saveImportedJob(
         { ...reader, job: content.job },
-        { files, addJob: jobs.addJob, signal, onProgress: setFraction },
+        {
+          files,
+          storeFile,
+          addJob: jobs.addJob,
+          signal,
+          onProgress: setFraction,
+        },
       );
       return content.job.id;
     } catch (saveError) {
