@@ -3,7 +3,7 @@ import type { Schemas } from '../../../src/api/client';
 import { type Mutation, useAdminMutation, usePolledQuery } from './requests';
 
 export type Member = Schemas['MemberSummary'];
-export type MemberInput = Schemas['MemberInput'];
+type MemberInput = Schemas['MemberInput'];
 
 export function useMembers(): UseQueryResult<Member[]> {
   return usePolledQuery('/members');
