@@ -102,6 +102,9 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
+/** Limits the growth of text in bars that do not scroll. */
+export const maxBarTextScale = 1.4;
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const radii = {
@@ -124,3 +127,5 @@ export const sizes = {
 export const floatingShadow = '0 4px 14px rgba(15, 18, 24, 0.16)';
 
 export const transitionDurationMs = 240;
+
+export const doubleTapIntervalMs = 350;

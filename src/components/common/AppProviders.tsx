@@ -15,7 +15,7 @@ import {
 } from '../../services/ServicesContext';
 import { createPaperTheme } from '../../theme/libraryThemes';
 import { ThemeContext } from '../../theme/ThemeContext';
-import { ConfirmProvider, ToastHost } from '../ui';
+import { ConfirmProvider, DoubleTapGuard, ToastHost } from '../ui';
 
 interface ProviderProps {
   children: ReactNode;
@@ -55,8 +55,10 @@ function ThemeProvider({ children }: ProviderProps): ReactElement {
       <StatusBar
         barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
       />
-      <PaperProvider theme={paperTheme}>{children}</PaperProvider>
-      <ToastHost />
+      <DoubleTapGuard>
+        <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+        <ToastHost />
+      </DoubleTapGuard>
     </ThemeContext>
   );
 }

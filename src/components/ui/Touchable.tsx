@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { sizes } from '../../theme/tokens';
+import { useBlockSecondTap } from './DoubleTapGuard';
 
 export interface TouchableProps extends PressableProps {
   style?: StyleProp<ViewStyle>;
@@ -14,11 +15,20 @@ export interface TouchableProps extends PressableProps {
 }
 
 /** The base of every control: a role, a 48-point target and press feedback. */
-export function Touchable({ style, ...props }: TouchableProps): ReactElement {
+export function Touchable({
+  style,
+  onPress,
+  ...props
+}: TouchableProps): ReactElement {
+  const blockSecondTap = useBlockSecondTap();
   return (
     <Pressable
       role="button"
       {...props}
+      onPress={event => {
+        blockSecondTap?.(event);
+        onPress?.(event);
+      }}
       style={({ pressed }) => [
         styles.target,
         props.disabled && styles.disabled,

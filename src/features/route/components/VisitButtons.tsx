@@ -6,10 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/ui';
 import type { Stop } from '../../../domain/job/types';
-import { spacing } from '../../../theme/tokens';
+import { doubleTapIntervalMs, spacing } from '../../../theme/tokens';
 import type { RouteProps } from '../types';
-
-const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /** True just after `stopId` changes, when a double tap would finish two stops. */
 function useIsAdvancing(stopId: string): boolean {
@@ -17,7 +15,7 @@ function useIsAdvancing(stopId: string): boolean {
   useEffect(() => {
     const timer = setTimeout(
       () => setDebouncedStopId(stopId),
-      DOUBLE_TAP_INTERVAL_MS,
+      doubleTapIntervalMs,
     );
     return () => clearTimeout(timer);
   }, [stopId]);
