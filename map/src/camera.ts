@@ -26,14 +26,12 @@ export interface Camera {
   setCenter(center: Coordinates, zoom?: number): void;
 }
 
-/** A preview is short, so it fits only the remaining stops, if there are any. */
+/** A preview is short, so it fits only its pins and not the whole route. */
 function computeBounds({ mode, routes }: MapScene, features: RouteFeature[]) {
   const bounds = new LngLatBounds();
-  const remainingPins = routes
-    .flatMap(route => route.pins)
-    .filter(({ status }) => status === 'current' || status === 'pending');
-  if (mode === 'preview' && remainingPins.length > 0) {
-    remainingPins.forEach(pin => bounds.extend(pin));
+  const pins = routes.flatMap(route => route.pins);
+  if (mode === 'preview' && pins.length > 0) {
+    pins.forEach(pin => bounds.extend(pin));
     return bounds;
   }
   routes.forEach(({ start }) => bounds.extend(start));
@@ -45,11 +43,14 @@ function computeBounds({ mode, routes }: MapScene, features: RouteFeature[]) {
   return bounds;
 }
 
-function computePadding({ mode, insets }: MapScene): PaddingOptions {
+function computePadding(
+  { mode, insets }: MapScene,
+  mapHeight: number,
+): PaddingOptions {
   const margins = mode === 'preview' ? PREVIEW_MARGINS : INTERACTIVE_MARGINS;
   const top = insets.top + margins.top;
   const bottom = insets.bottom + margins.bottom;
-  const maxPadding = window.innerHeight * MAX_PADDING_FRACTION;
+  const maxPadding = mapHeight * MAX_PADDING_FRACTION;
   const scale = Math.min(1, maxPadding / (top + bottom));
   return {
     top: top * scale,
@@ -68,7 +69,7 @@ export function createCamera(map: MapLibreMap, initialScene: MapScene): Camera {
     // The page has no size while another screen hides it.
     if (isAutoFitEnabled && !bounds.isEmpty() && window.innerWidth > 0) {
       map.fitBounds(bounds, {
-        padding: computePadding(scene),
+        padding: computePadding(scene, map.getCanvas().clientHeight),
         maxZoom: STREET_ZOOM,
         linear: true,
         duration,
