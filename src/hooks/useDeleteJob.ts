@@ -16,17 +16,18 @@ export function useDeleteJob(): (
 
   return async function deleteJob({ id, name }) {
     try {
-      const { changeCount, uploadCount } =
+      const { changeCount, rejectedCount, uploadCount } =
         await unsentChanges.getUnsentWork(id);
+      const unsentCount = changeCount + rejectedCount;
       const isConfirmed = await requestConfirmation({
-        title: t('archive.delete.title', { name }),
+        title: t('jobActions.delete.title', { name }),
         message: joinDetails(
           [
-            t('archive.delete.message'),
-            changeCount > 0 &&
-              t('archive.delete.unsentChanges', { count: changeCount }),
+            t('jobActions.delete.message'),
+            unsentCount > 0 &&
+              t('jobActions.delete.unsentChanges', { count: unsentCount }),
             uploadCount > 0 &&
-              t('archive.delete.unsentUploads', { count: uploadCount }),
+              t('jobActions.delete.unsentUploads', { count: uploadCount }),
           ],
           ' ',
         ),
@@ -35,7 +36,7 @@ export function useDeleteJob(): (
       });
       if (isConfirmed) {
         await jobs.deleteJob(id);
-        showToast({ message: t('archive.delete.deleted') });
+        showToast({ message: t('jobActions.delete.deleted') });
       }
       return isConfirmed;
     } catch (error) {

@@ -4,7 +4,7 @@ import { useServices } from '../services/ServicesContext';
 import { useSaveErrorToast } from './useSaveErrorToast';
 
 /** Resolves with the saved job, or with null after showing the failure. */
-export type EditJob = (edit: JobEdit) => Promise<Job | null>;
+type EditJob = (edit: JobEdit) => Promise<Job | null>;
 
 export function useEditJob(jobId: string): EditJob {
   const { jobs } = useServices();

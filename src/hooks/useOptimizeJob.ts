@@ -23,7 +23,7 @@ import { usePermissions } from './usePermissions';
 const MATRIX_TIMEOUT_MS = 5000;
 const MATRIX_TIMEOUT_PER_PLACE_MS = 10;
 
-export interface OptimizeControls {
+interface OptimizeControls {
   /** Resolves with true once saved; false if cancelled, declined or refused. */
   startOptimize: () => Promise<boolean>;
   cancelOptimize: () => void;

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusReasonSheet } from '../components/common/StatusReasonSheet';
+import { getStop } from '../domain/job/stopQueries';
 import type { StatusReason, Stop, StopStatus } from '../domain/job/types';
 import { restoreStopStatus, setStopStatus } from '../domain/job/visitEdits';
 import { usePlatform } from '../services/ServicesContext';
@@ -33,7 +34,8 @@ export function useStopStatus(jobId: string): StopStatusControls {
     const isSaved = await saveUndoableEdit({
       applyEdit: job =>
         setStopStatus(job, stop.id, { status, reason, now: new Date() }),
-      revertEdit: job => restoreStopStatus(job, stop),
+      revertEdit: (job, previousJob) =>
+        restoreStopStatus(job, getStop(previousJob, stop.id)),
       message: t(`route.statusChanged.${status}`, { stop: stop.place.label }),
       tone: status === 'done' ? 'success' : 'primary',
     });

@@ -7,15 +7,20 @@ import { parseISO } from 'date-fns/parseISO';
 import type { i18n as I18n } from 'i18next';
 import type { Stop } from '../domain/job/types';
 import type { IsoDate, IsoInstant, WallClockTime } from '../domain/time/types';
-import { parseWallClockTime } from '../domain/time/wallClock';
+import { MINUTES_PER_DAY, parseWallClockTime } from '../domain/time/wallClock';
 
-const MINUTES_PER_DAY = 24 * 60;
-const TIME_PLACEHOLDER = '%time';
 const METRES_PER_UNIT = { km: 1000, mi: 1609.344 };
+
+interface ScheduleTimeParts {
+  time: string;
+  dayOffset: string | null;
+}
 
 export interface Formatter {
   /** Formats a `Schedule` time, rounded up to the minute: "00:15 +1 day". */
   formatScheduleTime(timeS: number): string;
+  /** The parts of `formatScheduleTime`. `dayOffset` is null on the job's date. */
+  splitScheduleTime(timeS: number): ScheduleTimeParts;
   formatTime(time: WallClockTime): string;
   /** Returns "09:00–09:30", "from 09:00", "by 09:30", or null for no window. */
   formatWindow(stop: Pick<Stop, 'windowStart' | 'windowEnd'>): string | null;
@@ -38,7 +43,7 @@ export function createFormatter(
     : t('common.datePatterns.twelveHourTime');
   // Each edit formats every ETA again, and date-fns and i18next are slow on Hermes.
   const timeTextByMinute = new Map<number, string>();
-  const templateByDayCount = new Map<number, string>();
+  const offsetTextByDayCount = new Map<number, string>();
 
   function formatMinuteOfDay(minute: number): string {
     const text =
@@ -48,12 +53,20 @@ export function createFormatter(
     return text;
   }
 
-  function appendDayCount(timeText: string, count: number): string {
-    const template =
-      templateByDayCount.get(count) ??
-      t('common.units.nextDay', { time: TIME_PLACEHOLDER, count });
-    templateByDayCount.set(count, template);
-    return template.replace(TIME_PLACEHOLDER, timeText);
+  function formatDayOffset(count: number): string {
+    const text =
+      offsetTextByDayCount.get(count) ?? t('common.units.nextDay', { count });
+    offsetTextByDayCount.set(count, text);
+    return text;
+  }
+
+  function splitScheduleTime(timeS: number): ScheduleTimeParts {
+    const totalMinutes = Math.ceil(timeS / 60);
+    const dayCount = Math.floor(totalMinutes / MINUTES_PER_DAY);
+    return {
+      time: formatMinuteOfDay(totalMinutes % MINUTES_PER_DAY),
+      dayOffset: dayCount > 0 ? formatDayOffset(dayCount) : null,
+    };
   }
 
   function formatTime(time: WallClockTime): string {
@@ -71,12 +84,11 @@ export function createFormatter(
   return {
     formatTime,
     formatDate,
+    splitScheduleTime,
 
     formatScheduleTime(timeS) {
-      const totalMinutes = Math.ceil(timeS / 60);
-      const count = Math.floor(totalMinutes / MINUTES_PER_DAY);
-      const time = formatMinuteOfDay(totalMinutes % MINUTES_PER_DAY);
-      return count > 0 ? appendDayCount(time, count) : time;
+      const { time, dayOffset } = splitScheduleTime(timeS);
+      return dayOffset ? `${time} ${dayOffset}` : time;
     },
 
     formatWindow({ windowStart, windowEnd }) {

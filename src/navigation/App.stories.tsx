@@ -3,11 +3,14 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
+import { addDays } from 'date-fns/addDays';
 import type { ReactNode } from 'react';
 import { buildCompany } from '../../testing/builders';
 import { buildCityJob } from '../../testing/cityJob';
-import { CrashBoundary } from '../components/common/CrashBoundary';
-import { usePlatform } from '../services/ServicesContext';
+import { noop } from '../../testing/noop';
+import { CrashScreenView } from '../components/common/CrashBoundary';
+import type { Job } from '../domain/job/types';
+import { formatIsoDate } from '../domain/time/wallClock';
 import { createNavigationTheme } from '../theme/libraryThemes';
 import { useThemeScheme } from '../theme/ThemeContext';
 import { MainStack } from './MainStack';
@@ -46,6 +49,27 @@ export const SavedJobs: Story = {
   parameters: { services: { session: null, jobs: [buildCityJob()] } },
 };
 
+const company = buildCompany({ lastSyncAt: new Date().toISOString() });
+
+function buildSyncedJob(dayOffset: number, overrides: Partial<Job> = {}): Job {
+  const date = formatIsoDate(addDays(new Date(), dayOffset));
+  return buildCityJob({ date, syncState: 'synced', ...overrides });
+}
+
+export const JobsTab: Story = {
+  args: { route: { name: 'Tabs' }, children: <MainStack /> },
+  parameters: {
+    services: {
+      company,
+      jobs: [
+        buildSyncedJob(0),
+        buildSyncedJob(3, { name: 'Meter readings, east', shared: true }),
+        buildSyncedJob(4, { name: 'Quarterly store audit', state: 'draft' }),
+      ],
+    },
+  },
+};
+
 export const CompanyTab: Story = {
   args: {
     route: { name: 'Tabs', params: { screen: 'Company' } },
@@ -53,22 +77,12 @@ export const CompanyTab: Story = {
   },
   parameters: {
     services: {
-      company: buildCompany({ lastSyncAt: new Date().toISOString() }),
+      company,
       jobs: [buildCityJob()],
     },
   },
 };
 
-function FailingScreen(): never {
-  throw new Error('FailingScreen always throws');
-}
-
-function CrashStory() {
-  return (
-    <CrashBoundary platform={usePlatform()}>
-      <FailingScreen />
-    </CrashBoundary>
-  );
-}
-
-export const Crash: Story = { render: () => <CrashStory /> };
+export const Crash: Story = {
+  render: () => <CrashScreenView onRetry={noop} />,
+};

@@ -1,4 +1,3 @@
-import { faCompass } from '@fortawesome/free-solid-svg-icons/faCompass';
 import { faHourglassHalf } from '@fortawesome/free-solid-svg-icons/faHourglassHalf';
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import type { ReactElement } from 'react';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { computePermissions } from '../../domain/company/permissions';
 import { useAppStore } from '../../services/ServicesContext';
 import { Banner } from '../ui';
+import { useIsTour } from './useIsTour';
 
 /** Says why the app is read-only, or that the contract is in its grace period. */
 export function AccessBanner(): ReactElement | null {
@@ -15,18 +15,11 @@ export function AccessBanner(): ReactElement | null {
       computePermissions(session, company).readOnlyReason,
   );
   const contractState = useAppStore(state => state.company?.contractState);
-  // Without a member, jobs are reachable only through the tour.
-  const isTour = useAppStore(state => state.member === null);
+  const isTour = useIsTour();
 
+  // The tour's own bar says that it is read-only.
   if (isTour) {
-    return (
-      <Banner
-        tone="primary"
-        icon={faCompass}
-        title={t('access.tour.title')}
-        message={t('access.tour.message')}
-      />
-    );
+    return null;
   }
   if (readOnlyReason) {
     return (

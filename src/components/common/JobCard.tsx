@@ -16,6 +16,7 @@ interface JobCardProps {
   job: JobSummary;
   /** What the date tile shows above the day of the month. */
   dateLabel: 'weekday' | 'month';
+  caption?: string | null;
   onPress: () => void;
   onOpenMenu: () => void;
 }
@@ -23,6 +24,7 @@ interface JobCardProps {
 export function JobCard({
   job,
   dateLabel,
+  caption,
   onPress,
   onOpenMenu,
 }: JobCardProps): ReactElement {
@@ -50,11 +52,16 @@ export function JobCard({
             <Text variant="caption" color="onSurfaceVariant">
               {joinDetails([
                 !isThisYear(parseISO(date)) && formatDate(date, 'yyyy'),
-                t('archive.progress', { doneCount, stopCount }),
+                t('common.jobProgress', { doneCount, stopCount }),
               ])}
             </Text>
             <JobBadges job={job} />
           </View>
+          {caption ? (
+            <Text variant="caption" color="primary">
+              {caption}
+            </Text>
+          ) : null}
         </View>
       </Touchable>
       <IconButton

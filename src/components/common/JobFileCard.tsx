@@ -16,7 +16,7 @@ export function describeMediaCounts(t: TFunction, media: Media[]): string {
   return joinDetails(
     MEDIA_KINDS.map(kind => {
       const count = media.filter(item => item.kind === kind).length;
-      return count > 0 && t(`jobFile.${kind}Count`, { count });
+      return count > 0 && t(`common.${kind}Count`, { count });
     }),
   );
 }

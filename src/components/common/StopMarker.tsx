@@ -11,6 +11,8 @@ import { radii } from '../../theme/tokens';
 import { Icon, Text } from '../ui';
 
 export const STOP_MARKER_SIZE = 26;
+/** A larger number would stretch the circle. */
+const MAX_NUMBER_SCALE = 1.5;
 
 const SYMBOL_BY_STATUS = {
   pending: null,
@@ -36,7 +38,11 @@ export function StopMarker({ stop, isLate }: StopMarkerProps): ReactElement {
       {symbol ? (
         <Icon icon={symbol.icon} size={12} color="onPrimary" />
       ) : (
-        <Text variant="labelStrong" color="onPrimary">
+        <Text
+          variant="labelStrong"
+          color="onPrimary"
+          maxFontSizeMultiplier={MAX_NUMBER_SCALE}
+        >
           {stop.seq + 1}
         </Text>
       )}

@@ -33,11 +33,12 @@ function StopRowContent({
 }: StopRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatDuration, formatScheduleTime, formatWindow } = useFormatter();
+  const { formatDuration, formatWindow, splitScheduleTime } = useFormatter();
   const { arrivalTimeS, isEstimate, late, lateMin } = schedule;
   const status = getDisplayStatus(stop);
 
-  const time = arrivalTimeS === null ? null : formatScheduleTime(arrivalTimeS);
+  const arrival =
+    arrivalTimeS === null ? null : splitScheduleTime(arrivalTimeS);
   const placeDetails = joinDetails([
     getShortAddress(stop.place),
     stop.statusReason
@@ -45,6 +46,7 @@ function StopRowContent({
       : !late && formatWindow(stop),
   ]);
   const timeDetails = joinDetails([
+    arrival?.dayOffset,
     status !== 'pending' && t(`common.stopStatus.${status}`),
     isEstimate && t('common.estimate'),
     late && t('common.lateBy', { duration: formatDuration(lateMin * 60) }),
@@ -54,7 +56,13 @@ function StopRowContent({
   return (
     <Touchable
       aria-label={joinDetails(
-        [stopNumber, stop.place.label, placeDetails, time, timeDetails],
+        [
+          stopNumber,
+          stop.place.label,
+          placeDetails,
+          arrival?.time,
+          timeDetails,
+        ],
         ', ',
       )}
       onPress={() => onPress(stop)}
@@ -76,7 +84,7 @@ function StopRowContent({
             color={late ? 'error' : 'onSurface'}
             tabular
           >
-            {time}
+            {arrival?.time}
           </Text>
         </View>
         <View style={[styles.line, styles.wrappingLine]}>

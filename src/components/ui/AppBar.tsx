@@ -4,12 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme/ThemeContext';
-import { sizes, spacing } from '../../theme/tokens';
+import { maxBarTextScale, sizes, spacing } from '../../theme/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-
-/** The bar does not scroll, so its text grows less than the content's. */
-const MAX_TITLE_SCALE = 1.4;
 
 interface AppBarProps {
   title: string;
@@ -58,7 +55,7 @@ export function AppBar({
           variant={onBack ? 'title' : 'headline'}
           align={align}
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          maxFontSizeMultiplier={maxBarTextScale}
         >
           {title}
         </Text>
@@ -68,7 +65,7 @@ export function AppBar({
             color="onSurfaceVariant"
             align={align}
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            maxFontSizeMultiplier={maxBarTextScale}
           >
             {subtitle}
           </Text>

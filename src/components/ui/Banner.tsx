@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useColors } from '../../theme/ThemeContext';
 import { radii, spacing, type Tone, tones } from '../../theme/tokens';
 import { Button } from './Button';
 import { Icon, type IconDefinition } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
+
+/** The action wraps below the text rather than making it narrower. */
+const MIN_CONTENT_WIDTH = 184;
 
 interface BannerProps {
   tone: Tone;
@@ -26,13 +29,14 @@ export function Banner({
   const { foreground, background } = tones[tone];
   const backgroundColor = colors[tone === 'neutral' ? 'surface' : background];
   const borderColor = colors.outlineVariant;
+  const flexBasis = MIN_CONTENT_WIDTH * useWindowDimensions().fontScale;
   useAnnouncement(tone === 'error' ? title : undefined);
   return (
     <View style={[styles.banner, { backgroundColor, borderColor }]}>
       <View
         accessible
         role={tone === 'error' ? 'alert' : 'status'}
-        style={styles.content}
+        style={[styles.content, { flexBasis }]}
       >
         <Icon icon={icon} color={foreground} />
         <View style={styles.texts}>
@@ -68,7 +72,7 @@ const styles = StyleSheet.create({
   },
   content: {
     flexGrow: 1,
-    flexBasis: 200,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

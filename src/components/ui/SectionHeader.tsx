@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.sm,
   },
   title: { flexShrink: 1 },
 });

@@ -11,12 +11,13 @@ import {
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radii, spacing, transitionDurationMs } from '../../theme/tokens';
 import { Text } from './Text';
+import { useBackButton } from './useBackButton';
 
 export interface SheetProps {
   isOpen: boolean;
@@ -71,19 +72,7 @@ export function Sheet({
     return () => clearTimeout(timer);
   }, [isOpen]);
 
-  useEffect(() => {
-    if (!isOpen) {
-      return;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onClose();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [isOpen, onClose]);
+  useBackButton(isOpen, onClose);
 
   if (!isMounted) {
     return null;

@@ -1,8 +1,8 @@
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
-import type { ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { createThemedStyles } from '../../theme/ThemeContext';
@@ -73,6 +73,13 @@ const toastConfig: ToastConfig = {
 /** Shows toasts below the app bar, clear of both Back and the primary action. */
 export function ToastHost(): ReactElement {
   const topOffset = useSafeAreaInsets().top + sizes.appBar + spacing.sm;
+  // A toast would cover the first field of a form.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      Toast.hide(),
+    );
+    return () => subscription.remove();
+  }, []);
   return <Toast config={toastConfig} topOffset={topOffset} />;
 }
 
@@ -81,7 +88,6 @@ const useStyles = createThemedStyles(colors => ({
     alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
     marginHorizontal: spacing.lg,
     padding: spacing.xs,
     paddingLeft: spacing.lg,
@@ -89,5 +95,5 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surfaceElevated,
     boxShadow: floatingShadow,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
+  message: { flex: 1, padding: spacing.md },
 }));

@@ -43,8 +43,8 @@ function describeMedia(t: TFunction, { media }: Stop): string {
   const photoCount = media.filter(item => item.kind === 'photo').length;
   const clipCount = media.length - photoCount;
   return joinDetails([
-    photoCount > 0 && t('conflict.photos', { count: photoCount }),
-    clipCount > 0 && t('conflict.clips', { count: clipCount }),
+    photoCount > 0 && t('common.photoCount', { count: photoCount }),
+    clipCount > 0 && t('common.voiceCount', { count: clipCount }),
   ]);
 }
 

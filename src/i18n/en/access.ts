@@ -30,8 +30,8 @@ export const access = {
     stop_limit: 'That is more stops than your company allows in one job.',
   },
   conflictBanner: {
-    title: 'This job also changed elsewhere',
-    message: 'Keep logging. Choose a copy when you can.',
+    title: 'Also changed elsewhere',
+    message: 'You can keep logging visits.',
     action: 'Compare',
   },
 };

@@ -2,6 +2,7 @@ export const jobActions = {
   editPlan: 'Edit job',
   viewPlan: 'View plan',
   copy: {
+    titles: { all: 'Duplicate job', unfinished: 'Carry over' },
     all: 'Duplicate',
     unfinished: 'Carry over unfinished stops',
     stopCount_one: '{{count}} stop goes to the new job',
@@ -28,4 +29,16 @@ export const jobActions = {
     done: 'Job returned',
   },
   archive: { label: 'Move to Archive', done: 'Job moved to the Archive' },
+  delete: {
+    title: 'Delete “{{name}}”?',
+    message:
+      "Its stops, notes, photos and voice clips are removed from this phone. This can't be undone.",
+    unsentChanges_one: "{{count}} change hasn't reached your company yet.",
+    unsentChanges_other: "{{count}} changes haven't reached your company yet.",
+    unsentUploads_one:
+      "{{count}} photo or clip isn't uploaded yet and will be lost.",
+    unsentUploads_other:
+      "{{count}} photos or clips aren't uploaded yet and will be lost.",
+    deleted: 'Job deleted',
+  },
 };

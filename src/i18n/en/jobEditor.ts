@@ -7,9 +7,7 @@ export const jobEditor = {
   import: 'Import',
   scan: 'Scan',
   map: 'Map',
-  optimize: 'Optimize',
   empty: {
-    title: 'No stops yet',
     message: 'Add the places to visit, in any order.',
   },
   reorder: {
@@ -24,8 +22,8 @@ export const jobEditor = {
     label: 'Remove stop',
     done: 'Removed {{name}}',
     title: 'Remove {{name}}?',
-    mediaWarning:
-      "Its photos and voice clips are deleted too. This can't be undone.",
+    warning:
+      "Its notes, photos and voice clips are deleted too. This can't be undone.",
   },
   addStops: {
     added: 'Added as stop {{number}}',
@@ -33,22 +31,15 @@ export const jobEditor = {
     done_one: 'Done · {{count}} stop',
     done_other: 'Done · {{count}} stops',
     limitTitle: 'This job is full',
-    limitMessage_one: 'Your company allows {{count}} stop per job.',
-    limitMessage_other: 'Your company allows {{count}} stops per job.',
   },
   stop: {
-    title: 'Edit stop',
     name: 'Stop name',
-    nameError: 'Enter a name of 1 to {{max}} characters.',
     address: 'Address',
     movePin: 'Move the pin',
     movePinHint: 'If it marks the wrong door',
-    window: 'Time window',
     windowStart: 'Arrive from',
     windowEnd: 'Arrive by',
-    anyTime: 'Any time',
     windowError: 'The window must end after it starts.',
     openDetail: 'Dwell, notes and photos',
-    dwell: '{{duration}} on site',
   },
 };

@@ -1,10 +1,6 @@
 export const jobFile = {
   stopCount_one: '{{count}} stop',
   stopCount_other: '{{count}} stops',
-  photoCount_one: '{{count}} photo',
-  photoCount_other: '{{count}} photos',
-  voiceCount_one: '{{count}} voice clip',
-  voiceCount_other: '{{count}} voice clips',
   import: {
     title: 'Import job file',
     saving: 'Saving the job',

@@ -1,7 +1,6 @@
 export const jobs = {
   newJob: 'New job',
   importFile: 'Import file',
-  archive: 'Archive',
   sections: { today: 'Today', upcoming: 'Upcoming', earlier: 'Earlier' },
   empty: {
     title: 'No jobs yet',
@@ -11,7 +10,6 @@ export const jobs = {
   today: {
     progress_one: '{{doneCount}} of {{count}} stop done',
     progress_other: '{{doneCount}} of {{count}} stops done',
-    noStops: 'No stops yet',
     finish: 'Finish {{time}} · estimate',
     actions: {
       draft: 'Continue planning',
@@ -34,7 +32,6 @@ export const jobs = {
     detailsTitle: 'Job details',
     name: 'Job name',
     defaultName: 'Visits {{date}}',
-    nameError: 'Enter a name of 1 to {{max}} characters.',
     date: 'Date',
     departureTime: 'Leave at',
     start: 'Start',

@@ -9,7 +9,6 @@ export const link = {
   alreadyLinked:
     'This phone is already linked. To use another code, unlink it on the Company tab.',
   codeError: 'Enter all 8 characters: letters A–Z and digits 2–9.',
-  deviceNameError: 'Enter a name of 1 to {{max}} characters.',
   errors: {
     invalid_code: 'Code not recognised',
     expired_code:

@@ -3,7 +3,7 @@ export const places = {
   placeholders: {
     start: 'Start address or place',
     end: 'End address or place',
-    stop: 'Address, place or coordinates',
+    stop: 'Address or place',
   },
   currentLocation: 'Current location',
   locationDenied: 'Location is off for Siteround',

@@ -21,7 +21,6 @@ export const route = {
     estimate:
       'Times are straight-line estimates until road times can be loaded.',
   },
-  offline: 'Offline',
   readOnly: 'Read-only',
   fitRoute: 'Show whole route',
   toggleList: 'Expand or collapse the stop list',
@@ -41,7 +40,6 @@ export const route = {
   current: {
     pending: 'Next · stop {{number}} of {{total}}',
     arrived: 'On site · stop {{number}} of {{total}}',
-    dwell: '{{duration}} on site',
     arrivedAt: 'arrived',
     wait: 'Wait {{duration}}',
     notes: 'Notes',
@@ -54,10 +52,7 @@ export const route = {
     stopActions: 'Actions for {{stop}}',
   },
   actions: {
-    editJob: 'Edit job',
-    viewPlan: 'View plan',
     addStop: 'Add stop',
-    optimize: 'Optimize',
     optimizeRoute: 'Optimize route',
     optimizeRemaining: 'Optimize remaining',
     makeNext: 'Make next',
@@ -82,7 +77,6 @@ export const route = {
     none: 'Continue without a reason',
   },
   empty: {
-    title: 'No stops yet',
     message: 'Add stops to see the route and its arrival times.',
     readOnlyMessage: 'This job has no route to show.',
   },
@@ -94,6 +88,5 @@ export const route = {
     failed: '{{total}} failed',
     carryOver_one: 'Carry over {{count}} stop',
     carryOver_other: 'Carry over {{count}} stops',
-    backToJobs: 'Back to jobs',
   },
 };

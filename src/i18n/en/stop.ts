@@ -1,11 +1,8 @@
 export const stop = {
   title: 'Stop {{number}} of {{total}}',
-  edit: 'Edit stop',
   copyAddress: 'Copy address: {{address}}',
   backToRoute: 'Back to route',
   times: {
-    window: 'Time window',
-    anyTime: 'Any time',
     estimatedArrival: 'Arrival · estimate',
     recordedArrival: 'Arrival · recorded',
     bypassed: 'Not on the route',

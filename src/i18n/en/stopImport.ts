@@ -123,8 +123,6 @@ export const stopImport = {
     unreachableMessage: 'Checking addresses needs a connection.',
     dropped_one: "Row {{rowNumbers}} won't be added",
     dropped_other: "Rows {{rowNumbers}} won't be added",
-    stopLimit_one: 'Your company allows {{count}} stop per job.',
-    stopLimit_other: 'Your company allows {{count}} stops per job.',
     show: 'Show',
     showAll: 'Show all',
     added_one: '{{count}} stop added',

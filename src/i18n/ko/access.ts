@@ -32,8 +32,8 @@ export const access: KoreanStrings<typeof english> = {
     stop_limit: '회사에서 허용하는 작업당 방문지 수를 넘었어요.',
   },
   conflictBanner: {
-    title: '다른 곳에서도 이 작업이 바뀌었어요',
-    message: '기록은 계속할 수 있어요. 여유가 될 때 사본을 선택하세요.',
+    title: '다른 곳에서도 바뀌었어요',
+    message: '기록은 계속할 수 있어요.',
     action: '비교',
   },
 };

@@ -3,6 +3,7 @@ import type { KoreanStrings } from '../types';
 
 export const archive: KoreanStrings<typeof english> = {
   title: '보관함',
+  listTitle: '보관한 작업',
   prompt: '보관함 잠금 해제',
   unlock: '잠금 해제',
   lock: '보관함 잠그기',
@@ -15,20 +16,9 @@ export const archive: KoreanStrings<typeof english> = {
   },
   emptyTitle: '보관한 작업이 없어요',
   emptyMessage: '작업 메뉴에서 보관을 선택하면 여기에 잠가 둘 수 있어요.',
-  backToJobs: '작업 목록으로',
-  progress: '{{stopCount}}곳 중 {{doneCount}}곳 완료',
   view: '작업 보기',
   restore: '복원',
   restoreHint: '작업 목록으로 되돌려요',
   restored: '“{{name}}” 작업을 복원했어요',
   exportHint: '파일로 공유해요',
-  delete: {
-    title: '“{{name}}” 작업을 삭제할까요?',
-    message:
-      '방문지, 메모, 사진, 음성이 이 휴대폰에서 삭제되고 되돌릴 수 없어요.',
-    unsentChanges_other:
-      '변경 사항 {{count}}개가 아직 회사에 전달되지 않았어요.',
-    unsentUploads_other: '아직 올리지 않은 사진과 음성 {{count}}개는 사라져요.',
-    deleted: '작업을 삭제했어요',
-  },
 };

@@ -30,8 +30,6 @@ export const conflict: KoreanStrings<typeof english> = {
   yes: '예',
   no: '아니요',
   none: '없음',
-  photos_other: '사진 {{count}}장',
-  clips_other: '음성 메모 {{count}}개',
   identical: '이제 두 사본이 같아요. 어느 쪽을 선택해도 돼요.',
   resolvedTitle: '선택할 사본이 없어요',
   resolvedMessage: '이 작업에는 더 이상 충돌이 없어요.',

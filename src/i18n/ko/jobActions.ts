@@ -5,6 +5,7 @@ export const jobActions: KoreanStrings<typeof english> = {
   editPlan: '작업 수정',
   viewPlan: '계획 보기',
   copy: {
+    titles: { all: '작업 복제', unfinished: '방문지 이월' },
     all: '복제',
     unfinished: '미완료 방문지 이월',
     stopCount_other: '방문지 {{count}}곳을 새 작업에 담아요',
@@ -28,4 +29,13 @@ export const jobActions: KoreanStrings<typeof english> = {
     done: '작업을 반납했어요',
   },
   archive: { label: '보관함으로 이동', done: '작업을 보관함으로 옮겼어요' },
+  delete: {
+    title: '“{{name}}” 작업을 삭제할까요?',
+    message:
+      '방문지, 메모, 사진, 음성이 이 휴대폰에서 삭제되고 되돌릴 수 없어요.',
+    unsentChanges_other:
+      '변경 사항 {{count}}개가 아직 회사에 전달되지 않았어요.',
+    unsentUploads_other: '아직 올리지 않은 사진과 음성 {{count}}개는 사라져요.',
+    deleted: '작업을 삭제했어요',
+  },
 };

@@ -3,8 +3,6 @@ import type { KoreanStrings } from '../types';
 
 export const jobFile: KoreanStrings<typeof english> = {
   stopCount_other: '방문지 {{count}}곳',
-  photoCount_other: '사진 {{count}}장',
-  voiceCount_other: '음성 {{count}}개',
   import: {
     title: '작업 파일 가져오기',
     saving: '작업 저장 중',

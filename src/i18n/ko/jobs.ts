@@ -4,7 +4,6 @@ import type { KoreanStrings } from '../types';
 export const jobs: KoreanStrings<typeof english> = {
   newJob: '새 작업',
   importFile: '파일 가져오기',
-  archive: '보관함',
   sections: { today: '오늘', upcoming: '예정', earlier: '지난 작업' },
   empty: {
     title: '아직 작업이 없어요',
@@ -13,7 +12,6 @@ export const jobs: KoreanStrings<typeof english> = {
   },
   today: {
     progress_other: '{{count}}곳 중 {{doneCount}}곳 완료',
-    noStops: '아직 방문지가 없어요',
     finish: '{{time}} 종료 예상',
     actions: {
       draft: '이어서 계획하기',
@@ -39,7 +37,6 @@ export const jobs: KoreanStrings<typeof english> = {
     detailsTitle: '작업 정보',
     name: '작업 이름',
     defaultName: '{{date}} 방문',
-    nameError: '이름을 1~{{max}}자로 입력하세요.',
     date: '날짜',
     departureTime: '출발 시각',
     start: '출발지',

@@ -12,7 +12,6 @@ export const link: KoreanStrings<typeof english> = {
   alreadyLinked:
     '이미 연결된 휴대폰이에요. 다른 코드를 쓰려면 회사 탭에서 연결을 해제하세요.',
   codeError: '영문 A–Z와 숫자 2–9로 된 8자리를 모두 입력하세요.',
-  deviceNameError: '이름을 1~{{max}}자로 입력하세요.',
   errors: {
     invalid_code: '확인되지 않는 코드예요',
     expired_code:

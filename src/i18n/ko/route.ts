@@ -21,7 +21,6 @@ export const route: KoreanStrings<typeof english> = {
     mixed: '점선 구간은 도로 정보가 없어 직선거리로 시간을 예상했어요.',
     estimate: '도로 정보를 받을 때까지 직선거리로 시간을 예상해요.',
   },
-  offline: '오프라인',
   readOnly: '읽기 전용',
   fitRoute: '전체 경로 보기',
   toggleList: '방문지 목록 펼치기 또는 접기',
@@ -41,7 +40,6 @@ export const route: KoreanStrings<typeof english> = {
   current: {
     pending: '다음 · {{total}}곳 중 {{number}}번째',
     arrived: '방문 중 · {{total}}곳 중 {{number}}번째',
-    dwell: '{{duration}} 체류',
     arrivedAt: '도착',
     wait: '{{duration}} 대기',
     notes: '메모',
@@ -54,10 +52,7 @@ export const route: KoreanStrings<typeof english> = {
     stopActions: '{{stop}} 메뉴',
   },
   actions: {
-    editJob: '작업 수정',
-    viewPlan: '계획 보기',
     addStop: '방문지 추가',
-    optimize: '최적화',
     optimizeRoute: '경로 최적화',
     optimizeRemaining: '남은 경로 최적화',
     makeNext: '다음 순서로',
@@ -82,7 +77,6 @@ export const route: KoreanStrings<typeof english> = {
     none: '사유 없이 계속',
   },
   empty: {
-    title: '아직 방문지가 없어요',
     message: '방문지를 추가하면 경로와 도착 시간을 볼 수 있어요.',
     readOnlyMessage: '이 작업에는 표시할 경로가 없어요.',
   },
@@ -93,6 +87,5 @@ export const route: KoreanStrings<typeof english> = {
     skipped: '{{total}}곳 건너뜀',
     failed: '{{total}}곳 실패',
     carryOver_other: '남은 {{count}}곳 이월하기',
-    backToJobs: '작업 목록으로',
   },
 };

@@ -3,12 +3,9 @@ import type { KoreanStrings } from '../types';
 
 export const stop: KoreanStrings<typeof english> = {
   title: '방문지 {{number}} / {{total}}',
-  edit: '방문지 수정',
   copyAddress: '주소 복사: {{address}}',
   backToRoute: '경로로 돌아가기',
   times: {
-    window: '방문 시간대',
-    anyTime: '언제든지',
     estimatedArrival: '도착 · 예상',
     recordedArrival: '도착 · 기록',
     bypassed: '경로에서 제외됨',

@@ -121,7 +121,6 @@ export const stopImport: KoreanStrings<typeof english> = {
     unreachableTitle: '회사 서비스에 연결할 수 없어요',
     unreachableMessage: '주소를 확인하려면 인터넷 연결이 필요해요.',
     dropped_other: '{{rowNumbers}}행은 추가되지 않아요',
-    stopLimit_other: '작업 하나에 방문지를 {{count}}곳까지 넣을 수 있어요.',
     show: '보기',
     showAll: '전체 보기',
     added_other: '방문지 {{count}}곳 추가됨',

@@ -1,6 +1,6 @@
-import { faArrowUpFromBracket } from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
 import { faBoxOpen } from '@fortawesome/free-solid-svg-icons/faBoxOpen';
 import { faEye } from '@fortawesome/free-solid-svg-icons/faEye';
+import { faFileExport } from '@fortawesome/free-solid-svg-icons/faFileExport';
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -40,7 +40,7 @@ export function ArchivedJobMenu({
       onPress: () => actions.restoreJob(job),
     },
     canExport && {
-      icon: faArrowUpFromBracket,
+      icon: faFileExport,
       label: t('jobFile.export.title'),
       description: t('archive.exportHint'),
       onPress: () => actions.exportJob(job),

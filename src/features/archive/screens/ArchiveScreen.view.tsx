@@ -15,6 +15,7 @@ import {
   ListSkeleton,
   Screen,
   ScreenContent,
+  SectionHeader,
 } from '../../../components/ui';
 import type { JobSummary } from '../../../domain/job/types';
 import { spacing } from '../../../theme/tokens';
@@ -69,6 +70,7 @@ export function ArchiveScreenView({
           data={jobs}
           keyExtractor={job => job.id}
           renderItem={renderJob}
+          ListHeaderComponent={<SectionHeader title={t('archive.listTitle')} />}
           onEndReached={actions.loadMoreJobs}
           contentContainerStyle={[styles.list, { paddingBottom }]}
         />
@@ -82,10 +84,7 @@ export function ArchiveScreenView({
               title={t('archive.emptyTitle')}
               message={t('archive.emptyMessage')}
             >
-              <Button
-                label={t('archive.backToJobs')}
-                onPress={actions.goBack}
-              />
+              <Button label={t('common.backToJobs')} onPress={actions.goBack} />
             </EmptyState>
           )}
         </ScreenContent>

@@ -2,6 +2,7 @@ import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Badge, ListCard, ListRow, Text } from '../../../components/ui';
 import { computePermissions } from '../../../domain/company/permissions';
 import type { Role, Scope } from '../../../domain/company/types';
@@ -31,6 +32,7 @@ export function ScopeCard({ scope, memberRole }: ScopeCardProps): ReactElement {
         <ListRow
           key={flag}
           title={t(`company.scope.${flag}`)}
+          style={styles.row}
           trailing={
             permissions[permission] ? (
               <Badge
@@ -53,6 +55,7 @@ export function ScopeCard({ scope, memberRole }: ScopeCardProps): ReactElement {
       ))}
       <ListRow
         title={t('company.scope.maxStopsPerJob')}
+        style={styles.row}
         trailing={
           <Text variant="bodyStrong" tabular>
             {scope.maxStopsPerJob}
@@ -62,3 +65,8 @@ export function ScopeCard({ scope, memberRole }: ScopeCardProps): ReactElement {
     </ListCard>
   );
 }
+
+const styles = StyleSheet.create({
+  // The rows are not controls, so they need no touch target.
+  row: { minHeight: 0, paddingVertical: 9 },
+});

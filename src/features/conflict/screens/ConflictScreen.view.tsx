@@ -42,10 +42,11 @@ export function ConflictScreenView({
         <>
           <DifferenceList conflict={conflict} />
           <BottomBar>
-            {COPIES.map(({ choice, icon }) => (
+            {COPIES.map(({ choice, icon, tone }) => (
               <Button
                 key={choice}
                 icon={icon}
+                tone={tone}
                 label={t(`conflict.keep.${choice}`)}
                 disabled={!canEdit || pendingChoice !== null}
                 isLoading={pendingChoice === choice}

@@ -1,22 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { JobFallbackScreen } from '../../../components/common/JobFallbackScreen';
 import { LockedScreen } from '../../../components/common/LockedScreen';
+import type { Job } from '../../../domain/job/types';
 import { listMedia } from '../../../domain/jobFile/format';
-import { useJob } from '../../../hooks/useJob';
+import { JobLoader } from '../../../hooks/JobLoader';
 import { usePermissions } from '../../../hooks/usePermissions';
 import type { MainScreenProps } from '../../../navigation/types';
 import { useJobExport } from '../hooks/useJobExport';
 import { ExportScreenView } from './ExportScreen.view';
 
-export function ExportScreen({
-  navigation,
-  route,
-}: MainScreenProps<'Export'>): ReactElement {
+function JobExport({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
   const { canExport } = usePermissions();
-  const jobQuery = useJob(route.params.jobId);
-  const job = jobQuery.data;
+  const navigation = useNavigation();
   const { state, exportJob, cancelExport } = useJobExport();
   const [includesMedia, setIncludesMedia] = useState(true);
 
@@ -28,9 +25,6 @@ export function ExportScreen({
         onBack={navigation.goBack}
       />
     );
-  }
-  if (!job) {
-    return <JobFallbackScreen query={jobQuery} onBack={navigation.goBack} />;
   }
 
   const media = includesMedia ? listMedia(job) : [];
@@ -52,6 +46,17 @@ export function ExportScreen({
             media.filter(({ id }) => !missingIds.includes(id)),
           ),
       }}
+    />
+  );
+}
+
+export function ExportScreen({
+  route,
+}: MainScreenProps<'Export'>): ReactElement {
+  return (
+    <JobLoader
+      jobId={route.params.jobId}
+      renderJob={job => <JobExport job={job} />}
     />
   );
 }

@@ -35,7 +35,7 @@ const DOCUMENTS = [
   { name: 'data', icon: faFileCode },
 ] as const;
 
-export interface ExportActions {
+interface ExportActions {
   shareFile(): void;
   shareWithoutMissingMedia(): void;
   cancelExport(): void;

@@ -48,7 +48,7 @@ export function JobFileContent({
               droppedStops.map(stop => stop.seq + 1),
             ),
           })}
-          message={t('stopImport.preview.stopLimit', {
+          message={t('common.stopLimit', {
             count: job.stops.length,
           })}
         />

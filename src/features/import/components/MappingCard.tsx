@@ -1,11 +1,13 @@
 import { faTableColumns } from '@fortawesome/free-solid-svg-icons/faTableColumns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, Card, IconTile, Text } from '../../../components/ui';
 import type { ColumnSummary } from '../../../domain/import/mapping';
 import { STOP_FIELDS } from '../../../domain/import/types';
 import { spacing } from '../../../theme/tokens';
+
+const MIN_TEXT_WIDTH = 120;
 
 interface MappingCardProps {
   columns: ColumnSummary[];
@@ -17,6 +19,7 @@ export function MappingCard({
   onChange,
 }: MappingCardProps): ReactElement {
   const { t } = useTranslation();
+  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
   const unusedColumns = columns.filter(column => column.field === null);
   const fieldNames = STOP_FIELDS.filter(field =>
     columns.some(column => column.field === field),
@@ -30,7 +33,7 @@ export function MappingCard({
   return (
     <Card style={styles.card}>
       <IconTile icon={faTableColumns} />
-      <View style={styles.texts}>
+      <View style={[styles.texts, { flexBasis }]}>
         <Text variant="bodyStrong">
           {t('stopImport.mapping.matched', {
             count: columns.length - unusedColumns.length,
@@ -67,5 +70,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
   },
-  texts: { flexGrow: 1, flexBasis: 140, marginLeft: spacing.md },
+  texts: { flexGrow: 1, flexShrink: 1, marginLeft: spacing.md },
 });

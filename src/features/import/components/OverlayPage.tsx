@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { AppBar, Screen } from '../../../components/ui';
-import { useBackButton } from '../../../hooks/useBackButton';
+import { AppBar, Screen, useBackButton } from '../../../components/ui';
 import { transitionDurationMs } from '../../../theme/tokens';
 
 interface OverlayPageProps {

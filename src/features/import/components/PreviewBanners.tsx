@@ -57,7 +57,7 @@ export function PreviewBanners({
             count: counts.dropped,
             rowNumbers: formatNumberRanges(getRowNumbers(rows, 'dropped')),
           })}
-          message={t('stopImport.preview.stopLimit', { count: maxStopCount })}
+          message={t('common.stopLimit', { count: maxStopCount })}
           action={{
             label: t(
               `stopImport.preview.${isShowingDropped ? 'showAll' : 'show'}`,

@@ -1,9 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { JobFallbackScreen } from '../../../components/common/JobFallbackScreen';
+import { JobLoader } from '../../../hooks/JobLoader';
 import { getStopTableQuery } from '../../../hooks/stopTableQuery';
-import { useJob } from '../../../hooks/useJob';
 import { usePermissions } from '../../../hooks/usePermissions';
 import type { MainScreenProps } from '../../../navigation/types';
 import { usePlatform } from '../../../services/ServicesContext';
@@ -19,7 +18,6 @@ export function ImportPreviewScreen({
   const { jobId, source } = route.params;
   const { t } = useTranslation();
   const { canImport } = usePermissions();
-  const jobQuery = useJob(jobId);
   const { data: table, error } = useQuery(
     getStopTableQuery(usePlatform().files, source),
   );
@@ -42,16 +40,18 @@ export function ImportPreviewScreen({
       />
     );
   }
-  if (!jobQuery.data) {
-    return <JobFallbackScreen query={jobQuery} onBack={navigation.goBack} />;
-  }
   return (
-    <ImportSession
-      job={jobQuery.data}
-      table={table}
-      sourceName={sourceName}
-      initialMapping={initialMapping}
-      onMappingChange={saveMapping}
+    <JobLoader
+      jobId={jobId}
+      renderJob={job => (
+        <ImportSession
+          job={job}
+          table={table}
+          sourceName={sourceName}
+          initialMapping={initialMapping}
+          onMappingChange={saveMapping}
+        />
+      )}
     />
   );
 }

@@ -2,8 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CameraView } from '../../../components/common/CameraView';
-import { showToast } from '../../../components/ui';
-import { useBackButton } from '../../../hooks/useBackButton';
+import { showToast, useBackButton } from '../../../components/ui';
 import {
   type DevicePermissionState,
   useDevicePermission,

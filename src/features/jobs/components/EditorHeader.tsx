@@ -80,7 +80,7 @@ export function EditorHeader({
               style={styles.chip}
             />
             {canImport && (
-              <>
+              <View style={styles.importChips}>
                 <Chip
                   icon={faFileExcel}
                   label={t('jobEditor.import')}
@@ -93,7 +93,7 @@ export function EditorHeader({
                   onPress={actions.scanStops}
                   style={styles.chip}
                 />
-              </>
+              </View>
             )}
           </View>
         )}
@@ -110,6 +110,14 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     columnGap: spacing.sm,
     paddingBottom: spacing.sm,
+  },
+  // On a narrow phone, Import and Scan wrap to the next line together.
+  importChips: {
+    flexGrow: 2,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    maxWidth: '100%',
   },
   chip: { flexGrow: 1 },
 });

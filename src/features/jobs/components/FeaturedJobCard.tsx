@@ -26,6 +26,7 @@ import { useJob } from '../../../hooks/useJob';
 import { useRoadLegs } from '../../../hooks/useRoadLegs';
 import { useSchedule } from '../../../hooks/useSchedule';
 import { useFormatter } from '../../../i18n/FormatterContext';
+import { useColors } from '../../../theme/ThemeContext';
 import { radii, spacing } from '../../../theme/tokens';
 
 const MAP_HEIGHT = 150;
@@ -39,6 +40,8 @@ const ICON_BY_STATE = {
 
 interface FeaturedJobCardProps {
   summary: JobSummary;
+  /** Under another screen, the card releases its WebView and fetches nothing. */
+  isScreenFocused: boolean;
   onPress: () => void;
   onOpenMenu: () => void;
 }
@@ -47,24 +50,26 @@ function LoadedCard({
   job,
   state,
   summary: { doneCount, stopCount },
+  isScreenFocused,
   onPress,
   onOpenMenu,
 }: FeaturedJobCardProps & { job: Job; state: ActiveJobState }): ReactElement {
   const { t } = useTranslation();
   const { formatScheduleTime } = useFormatter();
   const schedule = useSchedule(job);
-  useRoadLegs(job);
+  useRoadLegs(isScreenFocused ? job : null);
+  const backgroundColor = useColors().background;
   const hasStops = stopCount > 0;
   const progressText = hasStops
     ? t('jobs.today.progress', { doneCount, count: stopCount })
-    : t('jobs.today.noStops');
+    : t('common.noStops');
   const finishTime = formatScheduleTime(schedule.finishTimeS);
 
   return (
     <Card style={styles.card}>
       <Touchable onPress={() => onPress()}>
-        <View style={styles.map}>
-          <JobMapPreview job={job} schedule={schedule} />
+        <View style={[styles.map, { backgroundColor }]}>
+          {isScreenFocused && <JobMapPreview job={job} schedule={schedule} />}
         </View>
         <View style={styles.details}>
           <View style={styles.row}>

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { type Control, Controller, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import {
   DateField,
   TimeField,
 } from '../../../components/common/DateTimeFields';
 import { DwellField } from '../../../components/common/DwellField';
 import { FieldError } from '../../../components/ui';
+import { spacing } from '../../../theme/tokens';
 import type { JobFormInput, JobFormOutput } from '../formSchemas';
 import { type EndpointActions, EndpointsCard } from './EndpointsCard';
 import { FieldPair } from './FieldPair';
@@ -68,14 +70,16 @@ export function JobFormView({
           )}
         />
       </FieldPair>
-      <Controller
-        control={control}
-        name="endpoints"
-        render={({ field }) => (
-          <EndpointsCard endpoints={field.value} actions={actions} />
-        )}
-      />
-      {errors.endpoints && <FieldError message={t('jobs.form.startError')} />}
+      <View style={styles.endpoints}>
+        <Controller
+          control={control}
+          name="endpoints"
+          render={({ field }) => (
+            <EndpointsCard endpoints={field.value} actions={actions} />
+          )}
+        />
+        {errors.endpoints && <FieldError message={t('jobs.form.startError')} />}
+      </View>
       <Controller
         control={control}
         name="defaultDwellMin"
@@ -91,3 +95,5 @@ export function JobFormView({
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({ endpoints: { gap: spacing.sm } });

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { JobCard } from '../../../components/common/JobCard';
+import { useIsTour } from '../../../components/common/useIsTour';
 import { SectionHeader } from '../../../components/ui';
 import type { JobSummary } from '../../../domain/job/types';
 import type { SyncStatus } from '../../../hooks/useSyncStatus';
@@ -24,6 +25,7 @@ interface JobListProps {
   header: ReactElement;
   syncStatus: SyncStatus;
   isRefreshing: boolean;
+  isScreenFocused: boolean;
   actions: JobListActions;
   onEndReached: () => void;
 }
@@ -47,10 +49,12 @@ export function JobList({
   header,
   syncStatus,
   isRefreshing,
+  isScreenFocused,
   actions,
   onEndReached,
 }: JobListProps): ReactElement {
   const { t } = useTranslation();
+  const isTour = useIsTour();
 
   function renderItem(item: JobListItem, index: number): ReactElement {
     if (item.type === 'header') {
@@ -58,7 +62,9 @@ export function JobList({
         <SectionHeader
           title={t(`jobs.sections.${item.section.name}`)}
           count={formatJobCount(item.section)}
-          trailing={index === 0 && <SyncStatusLabel status={syncStatus} />}
+          trailing={
+            index === 0 && !isTour && <SyncStatusLabel status={syncStatus} />
+          }
         />
       );
     }
@@ -70,7 +76,11 @@ export function JobList({
     return (
       <View style={styles.card}>
         {item.type === 'featuredJob' ? (
-          <FeaturedJobCard summary={job} {...handlers} />
+          <FeaturedJobCard
+            summary={job}
+            isScreenFocused={isScreenFocused}
+            {...handlers}
+          />
         ) : (
           <JobCard
             job={job}

@@ -15,7 +15,7 @@ export function JobNameField({
   onChange,
 }: JobNameFieldProps): ReactElement {
   const { t } = useTranslation();
-  const error = t('jobs.form.nameError', { max: MAX_JOB_NAME_LENGTH });
+  const error = t('common.nameError', { max: MAX_JOB_NAME_LENGTH });
   return (
     <TextField
       label={t('jobs.form.name')}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppBarFrame, Icon, IconButton, Input } from '../../../components/ui';
 import { createThemedStyles } from '../../../theme/ThemeContext';
-import { radii, spacing } from '../../../theme/tokens';
+import { maxBarTextScale, radii, spacing } from '../../../theme/tokens';
 
 const MAX_QUERY_LENGTH = 200;
 
@@ -39,6 +39,7 @@ export function SearchBar({
           autoCorrect={false}
           enterKeyHint="search"
           submitBehavior={onSubmit ? 'submit' : 'blurAndSubmit'}
+          maxFontSizeMultiplier={maxBarTextScale}
           maxLength={MAX_QUERY_LENGTH}
           placeholder={placeholder}
           value={text}

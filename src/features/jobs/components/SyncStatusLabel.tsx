@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     maxWidth: '100%',
+    paddingVertical: spacing.sm,
   },
   text: { flexShrink: 1 },
 });

@@ -24,14 +24,14 @@ export function WindowFields({
   return (
     <View style={styles.group}>
       <Text role="heading" variant="title">
-        {t('jobEditor.stop.window')}
+        {t('common.timeWindow')}
       </Text>
       <FieldPair>
         {SIDES.map(side => (
           <TimeField
             key={side}
             label={t(`jobEditor.stop.${side}`)}
-            placeholder={t('jobEditor.stop.anyTime')}
+            placeholder={t('common.anyTime')}
             initialTime={windowStart ?? windowEnd ?? undefined}
             value={value[side]}
             onChange={time => onChange({ ...value, [side]: time })}

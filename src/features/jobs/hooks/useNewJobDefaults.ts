@@ -4,6 +4,7 @@ import {
   DEFAULT_DWELL_MIN,
 } from '../../../domain/job/factories';
 import { MAX_JOB_NAME_LENGTH } from '../../../domain/job/limits';
+import { truncateText } from '../../../domain/text';
 import { formatIsoDate } from '../../../domain/time/wallClock';
 import { useJob } from '../../../hooks/useJob';
 import { useFormatter } from '../../../i18n/FormatterContext';
@@ -30,7 +31,10 @@ export function useNewJobDefaults(
   return {
     name:
       importSource?.kind === 'file'
-        ? importSource.name.replace(/\.\w+$/, '').slice(0, MAX_JOB_NAME_LENGTH)
+        ? truncateText(
+            importSource.name.replace(/\.\w+$/, ''),
+            MAX_JOB_NAME_LENGTH,
+          )
         : t('jobs.form.defaultName', { date: formatDate(date) }),
     date,
     departureTime: DEFAULT_DEPARTURE_TIME,

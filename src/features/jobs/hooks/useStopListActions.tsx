@@ -14,7 +14,7 @@ interface StopListActions {
 
 export function useStopListActions(job: Job): StopListActions {
   const editJob = useEditJob(job.id);
-  const removeStop = useRemoveStop(job.id);
+  const removeStop = useRemoveStop(job);
   const [menu, setMenu] = useState<{ stop: Stop; isOpen: boolean } | null>(
     null,
   );

@@ -4,6 +4,7 @@ import type { Place } from '../../../domain/geo/types';
 import { createStop } from '../../../domain/job/factories';
 import { addStops } from '../../../domain/job/stopEdits';
 import type { Job } from '../../../domain/job/types';
+import { JobLoader } from '../../../hooks/JobLoader';
 import { useEditJob } from '../../../hooks/useEditJob';
 import { usePermissions } from '../../../hooks/usePermissions';
 import type {
@@ -11,7 +12,6 @@ import type {
   MainScreenProps,
 } from '../../../navigation/types';
 import { usePlatform } from '../../../services/ServicesContext';
-import { JobLoader } from '../components/JobLoader';
 import { PlacePicker } from '../components/PlacePicker';
 import { AddedStopBar, StopLimitView } from './AddStopsScreen.view';
 

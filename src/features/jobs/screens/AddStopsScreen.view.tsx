@@ -1,6 +1,7 @@
 import { faLocationPinLock } from '@fortawesome/free-solid-svg-icons/faLocationPinLock';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { joinDetails } from '../../../components/common/joinDetails';
 import { StopMarker } from '../../../components/common/StopMarker';
 import {
@@ -8,13 +9,14 @@ import {
   BottomBar,
   Button,
   EmptyState,
-  ListRow,
   Screen,
   ScreenContent,
+  Text,
   useAnnouncement,
 } from '../../../components/ui';
 import type { Stop } from '../../../domain/job/types';
 import { useFormatter } from '../../../i18n/FormatterContext';
+import { maxBarTextScale } from '../../../theme/tokens';
 import { styles } from './AddStopsScreen.styles';
 
 interface AddedStopBarProps {
@@ -37,19 +39,31 @@ export function AddedStopBar({
   useAnnouncement(addedText);
   return (
     <BottomBar style={styles.bar}>
-      <ListRow
-        title={stop.place.label}
-        subtitle={joinDetails([addedText, formatWindow(stop)])}
-        leading={<StopMarker stop={stop} />}
-        trailing={
-          <Button
-            variant="text"
-            size="compact"
-            label={t('jobEditor.addStops.setWindow')}
-            onPress={onEditStop}
-          />
-        }
-      />
+      <View style={styles.row}>
+        <StopMarker stop={stop} />
+        <View style={styles.texts}>
+          <Text
+            variant="bodyStrong"
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxBarTextScale}
+          >
+            {stop.place.label}
+          </Text>
+          <Text
+            variant="caption"
+            color="onSurfaceVariant"
+            maxFontSizeMultiplier={maxBarTextScale}
+          >
+            {joinDetails([addedText, formatWindow(stop)])}
+          </Text>
+        </View>
+        <Button
+          variant="text"
+          size="compact"
+          label={t('jobEditor.addStops.setWindow')}
+          onPress={onEditStop}
+        />
+      </View>
       <Button
         label={t('jobEditor.addStops.done', { count: stopCount })}
         onPress={onDone}
@@ -78,7 +92,7 @@ export function StopLimitView({
           tone="warning"
           icon={faLocationPinLock}
           title={t('jobEditor.addStops.limitTitle')}
-          message={t('jobEditor.addStops.limitMessage', {
+          message={t('common.stopLimit', {
             count: maxStopCount,
           })}
         >

@@ -8,6 +8,7 @@ import { useForm } from 'react-hook-form';
 import { copyJobPlan, type StopSelection } from '../../../domain/job/copyJob';
 import type { Job } from '../../../domain/job/types';
 import { formatIsoDate } from '../../../domain/time/wallClock';
+import { JobLoader } from '../../../hooks/JobLoader';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useSaveErrorToast } from '../../../hooks/useSaveErrorToast';
 import type {
@@ -15,7 +16,6 @@ import type {
   MainScreenProps,
 } from '../../../navigation/types';
 import { useServices } from '../../../services/ServicesContext';
-import { JobLoader } from '../components/JobLoader';
 import { copyFormSchema } from '../formSchemas';
 import { CopyJobScreenView } from './CopyJobScreen.view';
 

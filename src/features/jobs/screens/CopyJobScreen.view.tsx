@@ -32,7 +32,7 @@ export function CopyJobScreenView({
   const count = selectStopsToCopy(job, selection).length;
   return (
     <FormScreen
-      title={t(`jobActions.copy.${selection}`)}
+      title={t(`jobActions.copy.titles.${selection}`)}
       subtitle={job.name}
       submitLabel={t('jobs.form.create')}
       isSubmitting={name.formState.isSubmitting}

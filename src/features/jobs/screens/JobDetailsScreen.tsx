@@ -1,10 +1,15 @@
-import type { ReactElement } from 'react';
-import { updateJobDetails } from '../../../domain/job/jobEdits';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import {
+  type JobDetails,
+  updateJobDetails,
+} from '../../../domain/job/jobEdits';
 import type { Job } from '../../../domain/job/types';
+import { diffFields } from '../../../domain/sync/diffJob';
+import { JobLoader } from '../../../hooks/JobLoader';
 import type { MainScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services/ServicesContext';
 import { JobForm } from '../components/JobForm';
-import { JobLoader } from '../components/JobLoader';
 import type { JobFormInput } from '../formSchemas';
 
 function getFormValues(job: Job): JobFormInput {
@@ -18,27 +23,41 @@ function getFormValues(job: Job): JobFormInput {
   };
 }
 
+function JobDetailsForm({ job }: { job: Job }): ReactElement {
+  const navigation = useNavigation();
+  const { jobs } = useServices();
+  const [initialJob] = useState(job);
+
+  // Unedited fields are omitted, because a sync can change them while the form is open.
+  function saveJob(details: Partial<JobDetails>): Promise<Job> {
+    const changes = diffFields(initialJob, details);
+    const { endMode, end } = details;
+    const isEndEdited = 'endMode' in changes || 'end' in changes;
+    return jobs.editJob(job.id, storedJob =>
+      updateJobDetails(
+        storedJob,
+        isEndEdited ? { ...changes, endMode, end } : changes,
+      ),
+    );
+  }
+
+  return (
+    <JobForm
+      mode="edit"
+      defaultValues={getFormValues(initialJob)}
+      saveJob={saveJob}
+      onSaved={() => navigation.goBack()}
+    />
+  );
+}
+
 export function JobDetailsScreen({
   route,
-  navigation,
 }: MainScreenProps<'JobDetails'>): ReactElement {
-  const { jobId } = route.params;
-  const { jobs } = useServices();
   return (
     <JobLoader
-      jobId={jobId}
-      renderJob={job => (
-        <JobForm
-          mode="edit"
-          defaultValues={getFormValues(job)}
-          saveJob={details =>
-            jobs.editJob(jobId, storedJob =>
-              updateJobDetails(storedJob, details),
-            )
-          }
-          onSaved={() => navigation.goBack()}
-        />
-      )}
+      jobId={route.params.jobId}
+      renderJob={job => <JobDetailsForm job={job} />}
     />
   );
 }

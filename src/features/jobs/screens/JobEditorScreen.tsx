@@ -9,6 +9,7 @@ import {
   updateJobDetails,
 } from '../../../domain/job/jobEdits';
 import type { Job } from '../../../domain/job/types';
+import { JobLoader } from '../../../hooks/JobLoader';
 import { useEditJob } from '../../../hooks/useEditJob';
 import { useImportActions } from '../../../hooks/useImportFile';
 import { useOptimizeJob } from '../../../hooks/useOptimizeJob';
@@ -19,7 +20,6 @@ import type {
   MainNavigation,
   MainScreenProps,
 } from '../../../navigation/types';
-import { JobLoader } from '../components/JobLoader';
 import { JobMenu } from '../components/JobMenu';
 import { useEndpointPickers } from '../hooks/useEndpointPickers';
 import { useStopListActions } from '../hooks/useStopListActions';

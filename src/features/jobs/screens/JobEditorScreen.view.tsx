@@ -18,6 +18,7 @@ import {
 import type { Job, Stop } from '../../../domain/job/types';
 import type { Schedule } from '../../../domain/schedule/types';
 import { useFormatter } from '../../../i18n/FormatterContext';
+import { rowTransition } from '../../../theme/animations';
 import { sizes, spacing } from '../../../theme/tokens';
 import {
   EditorHeader,
@@ -111,11 +112,12 @@ export function JobEditorScreenView({
         ListEmptyComponent={
           <EmptyState
             icon={faLocationDot}
-            title={t('jobEditor.empty.title')}
+            title={t('common.noStops')}
             message={t('jobEditor.empty.message')}
           />
         }
         panGesture={panGesture}
+        itemLayoutAnimation={rowTransition}
         windowSize={7}
         onReorder={({ from, to }) => dropStop(from, to)}
         style={styles.list}
@@ -132,7 +134,7 @@ export function JobEditorScreenView({
           {canEdit && (
             <Button
               icon={faWandMagicSparkles}
-              label={t('jobEditor.optimize')}
+              label={t('common.optimize')}
               disabled={stops.length === 0}
               onPress={actions.optimizeRoute}
             />

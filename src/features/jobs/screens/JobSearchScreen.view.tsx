@@ -11,7 +11,6 @@ import {
   ListSkeleton,
   Screen,
   ScreenContent,
-  Text,
 } from '../../../components/ui';
 import type { JobSearchResult } from '../../../db/jobQueries';
 import { getShortAddress } from '../../../domain/geo/shortAddress';
@@ -47,19 +46,18 @@ export function JobSearchScreenView({
         <JobCard
           job={job}
           dateLabel="month"
-          onPress={() => actions.openJob(job)}
-          onOpenMenu={() => actions.openJobMenu(job)}
-        />
-        {matchedPlace && (
-          <Text variant="caption" color="onSurfaceVariant" style={styles.match}>
-            {t('jobs.search.match', {
+          caption={
+            matchedPlace &&
+            t('jobs.search.match', {
               place: joinDetails(
                 [matchedPlace.label, getShortAddress(matchedPlace)],
                 ', ',
               ),
-            })}
-          </Text>
-        )}
+            })
+          }
+          onPress={() => actions.openJob(job)}
+          onOpenMenu={() => actions.openJobMenu(job)}
+        />
       </View>
     );
   }

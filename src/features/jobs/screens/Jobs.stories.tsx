@@ -1,6 +1,7 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 import { addDays } from 'date-fns/addDays';
 import { buildCompany } from '../../../../testing/builders';
+import { buildSyncStatus } from '../../../../testing/buildSyncStatus';
 import { buildCityJob, recordVisits } from '../../../../testing/cityJob';
 import { noop } from '../../../../testing/noop';
 import type { JobSummary } from '../../../domain/job/types';
@@ -54,18 +55,7 @@ function buildSections(upcomingJobs: JobSummary[]): JobSections {
 }
 
 const jobSections = buildSections([sharedJob, draftJob]);
-const syncStatus = {
-  isOnline: true,
-  isSyncing: false,
-  isUploading: false,
-  isWaitingForWifi: false,
-  lastSyncAt: new Date().toISOString(),
-  failure: null,
-  changeCount: 0,
-  uploadCount: 0,
-  rejectedCount: 0,
-  conflictCount: 0,
-};
+const syncStatus = buildSyncStatus();
 
 const meta = {
   title: 'Jobs/List',
@@ -76,6 +66,7 @@ const meta = {
     syncStatus,
     permissions: { canEdit: true, canImport: true },
     isRefreshing: false,
+    isScreenFocused: true,
     actions: {
       openJob: noop,
       openJobMenu: noop,

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,6 +23,7 @@ export function JobsScreen({
   const jobSections = useJobSections();
   const permissions = usePermissions();
   const syncStatus = useSyncStatus();
+  const isScreenFocused = useIsFocused();
   const openJob = useOpenJob();
   const importFile = useImportFile();
   const { openJobMenu, jobMenu } = useJobListMenu();
@@ -46,6 +48,7 @@ export function JobsScreen({
         permissions={permissions}
         syncStatus={syncStatus}
         isRefreshing={refresh.isPending}
+        isScreenFocused={isScreenFocused}
         actions={{
           openJob,
           openJobMenu,

@@ -1,5 +1,6 @@
 import { faBoxArchive } from '@fortawesome/free-solid-svg-icons/faBoxArchive';
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
+import { faCompass } from '@fortawesome/free-solid-svg-icons/faCompass';
 import { faFileImport } from '@fortawesome/free-solid-svg-icons/faFileImport';
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
@@ -10,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AccessBanner } from '../../../components/common/AccessBanner';
 import { ErrorState } from '../../../components/common/ErrorState';
+import { useIsTour } from '../../../components/common/useIsTour';
 import {
   AppBar,
   Banner,
@@ -32,6 +34,7 @@ interface JobsScreenViewProps {
   permissions: Pick<Permissions, 'canEdit' | 'canImport'>;
   syncStatus: SyncStatus;
   isRefreshing: boolean;
+  isScreenFocused: boolean;
   actions: JobListActions & {
     createJob: () => void;
     importFile: () => void;
@@ -46,9 +49,11 @@ export function JobsScreenView({
   permissions: { canEdit, canImport },
   syncStatus,
   isRefreshing,
+  isScreenFocused,
   actions,
 }: JobsScreenViewProps): ReactElement {
   const { t } = useTranslation();
+  const isTour = useIsTour();
   const items = status === 'success' ? buildJobListItems(sections) : [];
   const newJobProps = {
     icon: canEdit ? faPlus : faLock,
@@ -59,6 +64,14 @@ export function JobsScreenView({
   const banners = (
     <View style={styles.banners}>
       <AccessBanner />
+      {isTour && (
+        <Banner
+          tone="primary"
+          icon={faCompass}
+          title={t('access.tour.title')}
+          message={t('access.tour.message')}
+        />
+      )}
       {syncStatus.rejectedCount > 0 && (
         <Banner
           tone="error"
@@ -95,7 +108,7 @@ export function JobsScreenView({
             )}
             <IconButton
               icon={faBoxArchive}
-              label={t('jobs.archive')}
+              label={t('archive.title')}
               onPress={actions.openArchive}
             />
           </>
@@ -108,6 +121,7 @@ export function JobsScreenView({
             header={banners}
             syncStatus={syncStatus}
             isRefreshing={isRefreshing}
+            isScreenFocused={isScreenFocused}
             actions={actions}
             onEndReached={loadNextPage}
           />

@@ -2,10 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/ui';
+import { JobLoader } from '../../../hooks/JobLoader';
 import { useSaveErrorToast } from '../../../hooks/useSaveErrorToast';
 import type { MainScreenProps } from '../../../navigation/types';
 import { useAppStore, useServices } from '../../../services/ServicesContext';
-import { JobLoader } from '../components/JobLoader';
 import { type Recipient, ShareJobScreenView } from './ShareJobScreen.view';
 
 export function ShareJobScreen({

@@ -2,17 +2,26 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import type { Place } from '../../../domain/geo/types';
+import {
+  createPinPlace,
+  parseCoordinates,
+} from '../../../domain/geo/coordinatesText';
+import type { Coordinates, Place } from '../../../domain/geo/types';
 import { updateStopDetails } from '../../../domain/job/stopEdits';
-import { findStop, getDwellMin } from '../../../domain/job/stopQueries';
+import {
+  findStop,
+  getDwellMin,
+  getStop,
+} from '../../../domain/job/stopQueries';
 import type { Job, Stop } from '../../../domain/job/types';
+import { diffFields } from '../../../domain/sync/diffJob';
+import { JobLoader } from '../../../hooks/JobLoader';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useEditJob } from '../../../hooks/useEditJob';
 import type {
   MainNavigation,
   MainScreenProps,
 } from '../../../navigation/types';
-import { JobLoader } from '../components/JobLoader';
 import { PinPicker } from '../components/PinPicker';
 import { PlacePicker } from '../components/PlacePicker';
 import { stopFormSchema, type StopFormValues } from '../formSchemas';
@@ -31,11 +40,12 @@ function getFormValues({
 function StopForm({ job, stop }: { job: Job; stop: Stop }): ReactElement {
   const navigation = useNavigation<MainNavigation>();
   const editJob = useEditJob(job.id);
-  const removeStop = useRemoveStop(job.id);
+  const removeStop = useRemoveStop(job);
   const [picker, setPicker] = useState<'address' | 'pin' | null>(null);
+  const [initialValues] = useState(() => getFormValues(stop));
   const { control, formState, getValues, handleSubmit, setValue } = useForm({
     resolver: zodResolver(stopFormSchema),
-    defaultValues: getFormValues(stop),
+    defaultValues: initialValues,
   });
   const disableDiscardGuard = useDiscardGuard(formState.isDirty && !picker);
   usePreventRemove(picker === 'pin', () => setPicker(null));
@@ -53,15 +63,32 @@ function StopForm({ job, stop }: { job: Job; stop: Stop }): ReactElement {
     setLocation(location);
   }
 
-  async function saveStop({
-    label,
-    location,
-    window: timeWindow,
-  }: StopFormValues): Promise<boolean> {
-    const details = { place: { label, ...location }, ...timeWindow };
-    const savedJob = await editJob(storedJob =>
-      updateStopDetails(storedJob, stop.id, details),
-    );
+  function movePin(position: Coordinates): void {
+    const { address } = getValues('location');
+    // The address of a dropped pin is its coordinates.
+    const pinAddress = createPinPlace(position, getValues('label')).address;
+    setLocation({
+      ...position,
+      address: parseCoordinates(address) ? pinAddress : address,
+    });
+  }
+
+  async function saveStop(values: StopFormValues): Promise<boolean> {
+    const savedJob = await editJob(storedJob => {
+      // A sync can change the unedited fields while the form is open.
+      const {
+        label,
+        location,
+        window: timeWindow,
+      } = {
+        ...getFormValues(getStop(storedJob, stop.id)),
+        ...diffFields(initialValues, values),
+      };
+      return updateStopDetails(storedJob, stop.id, {
+        place: { label, ...location },
+        ...timeWindow,
+      });
+    });
     if (savedJob) {
       disableDiscardGuard();
     }
@@ -90,9 +117,7 @@ function StopForm({ job, stop }: { job: Job; stop: Stop }): ReactElement {
     return (
       <PinPicker
         initialCenter={getValues('location')}
-        onPick={position =>
-          setLocation({ ...getValues('location'), ...position })
-        }
+        onPick={movePin}
         onBack={navigation.goBack}
       />
     );

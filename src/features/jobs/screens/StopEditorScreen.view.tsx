@@ -33,12 +33,12 @@ export function StopEditorScreenView({
   const label = useController({ control, name: 'label' });
   const timeWindow = useController({ control, name: 'window' });
   const { address } = useWatch({ control, name: 'location' });
-  const labelError = t('jobEditor.stop.nameError', {
+  const labelError = t('common.nameError', {
     max: MAX_PLACE_LABEL_LENGTH,
   });
   return (
     <FormScreen
-      title={t('jobEditor.stop.title')}
+      title={t('common.editStop')}
       submitLabel={t('common.save')}
       isSubmitting={label.formState.isSubmitting}
       actions={actions}
@@ -71,7 +71,7 @@ export function StopEditorScreenView({
       <ListCard>
         <ListRow
           title={t('jobEditor.stop.openDetail')}
-          subtitle={t('jobEditor.stop.dwell', {
+          subtitle={t('common.dwellDuration', {
             duration: formatDuration(dwellMin * 60),
           })}
           leading={<IconTile icon={faStopwatch} />}

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import { truncateText } from '../../../domain/text';
 import { usePlatform } from '../../../services/ServicesContext';
 import {
   linkFormSchema,
@@ -20,7 +21,7 @@ export function useLinkForm(): UseFormReturn<LinkFormValues> {
   useEffect(() => {
     void device.getDeviceName().then(name => {
       if (getValues('deviceName') === '') {
-        setValue('deviceName', name.slice(0, MAX_DEVICE_NAME_LENGTH));
+        setValue('deviceName', truncateText(name, MAX_DEVICE_NAME_LENGTH));
       }
     });
   }, [device, getValues, setValue]);

@@ -43,7 +43,7 @@ export function LinkScreenView({
   const { t } = useTranslation();
   const code = useController({ control, name: 'code' });
   const deviceName = useController({ control, name: 'deviceName' });
-  const deviceNameError = t('link.deviceNameError', {
+  const deviceNameError = t('common.nameError', {
     max: MAX_DEVICE_NAME_LENGTH,
   });
   return (

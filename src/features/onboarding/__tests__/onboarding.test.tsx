@@ -54,6 +54,7 @@ describe('the tour', () => {
       await screen.findByText('City centre inspections'),
     ).toBeOnTheScreen();
     expect(screen.getByText("You're looking at sample jobs")).toBeOnTheScreen();
+    expect(screen.queryByText('Not synced yet')).toBeNull();
   });
 
   it('offers no way to change a status', async () => {

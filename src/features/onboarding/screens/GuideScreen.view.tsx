@@ -2,8 +2,12 @@ import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { BottomBar, Button, Screen } from '../../../components/ui';
-import { useBackButton } from '../../../hooks/useBackButton';
+import {
+  BottomBar,
+  Button,
+  Screen,
+  useBackButton,
+} from '../../../components/ui';
 import { GuideHeader } from '../components/GuideHeader';
 import { GUIDE_PAGE_NAMES, GuidePage } from '../components/GuidePage';
 import { PageIndicator } from '../components/PageIndicator';

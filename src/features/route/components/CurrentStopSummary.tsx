@@ -15,8 +15,8 @@ import type { RouteProps } from '../types';
 import { StopMenuButton } from './StopMenuButton';
 import { VisitButtons } from './VisitButtons';
 
-/** The ETA wraps below the stop's name rather than making it narrower. */
-const MIN_PLACE_WIDTH = 130;
+/** From this text scale, the ETA takes one line below the stop's name. */
+const MIN_STACKED_TEXT_SCALE = 1.5;
 
 interface CurrentStopProps extends RouteProps {
   stop: Stop;
@@ -79,27 +79,35 @@ function WindowBadges({
 
 function StopHeading({ state, actions, stop }: CurrentStopProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDuration, formatScheduleTime } = useFormatter();
+  const { formatDuration, splitScheduleTime } = useFormatter();
   const { arrivalTimeS, isEstimate, late } = state.schedule.stops[stop.seq];
-  const { fontScale } = useWindowDimensions();
+  const arrival =
+    arrivalTimeS === null ? null : splitScheduleTime(arrivalTimeS);
+  const isStacked = useWindowDimensions().fontScale >= MIN_STACKED_TEXT_SCALE;
   const dwellS = getDwellMin(stop, state.job.defaultDwellMin) * 60;
   return (
-    <Touchable onPress={() => actions.openStop(stop)} style={styles.heading}>
-      <View style={[styles.place, { flexBasis: MIN_PLACE_WIDTH * fontScale }]}>
+    <Touchable
+      onPress={() => actions.openStop(stop)}
+      style={[styles.heading, !isStacked && styles.headingRow]}
+    >
+      <View style={!isStacked && styles.place}>
         <Text variant="headline" numberOfLines={2}>
           {stop.place.label}
         </Text>
         <Text variant="caption" color="onSurfaceVariant">
           {joinDetails([
             getShortAddress(stop.place),
-            t('route.current.dwell', { duration: formatDuration(dwellS) }),
+            t('common.dwellDuration', { duration: formatDuration(dwellS) }),
           ])}
         </Text>
       </View>
-      <View style={styles.arrival}>
+      <View style={isStacked ? styles.arrivalRow : styles.arrivalColumn}>
         <Text variant="headline" color={late ? 'error' : 'onSurface'} tabular>
-          {arrivalTimeS !== null && formatScheduleTime(arrivalTimeS)}
+          {arrival?.time}
         </Text>
+        {arrival?.dayOffset ? (
+          <Text variant="captionStrong">{arrival.dayOffset}</Text>
+        ) : null}
         <Text variant="caption" color="onSurfaceVariant">
           {isEstimate ? t('common.estimate') : t('route.current.arrivedAt')}
         </Text>
@@ -134,15 +142,16 @@ const styles = StyleSheet.create({
   },
   overline: { textTransform: 'uppercase' },
   stop: { flexDirection: 'row', marginTop: spacing.xs },
-  heading: {
-    flex: 1,
+  heading: { flex: 1 },
+  headingRow: { flexDirection: 'row', gap: spacing.sm },
+  place: { flex: 1 },
+  arrivalColumn: { alignItems: 'flex-end' },
+  arrivalRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'flex-end',
+    alignItems: 'baseline',
     columnGap: spacing.sm,
   },
-  place: { flexGrow: 1, flexShrink: 1 },
-  arrival: { alignItems: 'flex-end' },
   badges: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -2,6 +2,7 @@ import { faFlagCheckered } from '@fortawesome/free-solid-svg-icons/faFlagChecker
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { joinDetails } from '../../../components/common/joinDetails';
 import { STOP_MARKER_SIZE } from '../../../components/common/StopMarker';
 import { Icon, Text } from '../../../components/ui';
 import type { Place } from '../../../domain/geo/types';
@@ -20,7 +21,7 @@ interface EndRowProps {
 export function EndRow({ state, place, isFirst }: EndRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatScheduleTime } = useFormatter();
+  const finish = useFormatter().splitScheduleTime(state.schedule.finishTimeS);
   return (
     <View accessible style={styles.row}>
       <View style={styles.timeline}>
@@ -41,10 +42,10 @@ export function EndRow({ state, place, isFirst }: EndRowProps): ReactElement {
       </View>
       <View style={styles.column}>
         <Text variant="bodyStrong" align="right" tabular>
-          {formatScheduleTime(state.schedule.finishTimeS)}
+          {finish.time}
         </Text>
         <Text variant="label" color="onSurfaceVariant" align="right">
-          {t('common.estimate')}
+          {joinDetails([finish.dayOffset, t('common.estimate')])}
         </Text>
       </View>
     </View>

@@ -16,7 +16,7 @@ function PlanningButtons({ state, actions }: RouteProps): ReactElement {
         <Button
           variant="tonal"
           icon={faWandMagicSparkles}
-          label={t('route.actions.optimize')}
+          label={t('common.optimize')}
           onPress={actions.optimizeRoute}
         />
       )}
@@ -39,10 +39,7 @@ function CompletionButton({ state, actions }: RouteProps): ReactElement {
       onPress={actions.copyUnfinishedStops}
     />
   ) : (
-    <Button
-      label={t('route.completed.backToJobs')}
-      onPress={actions.openJobs}
-    />
+    <Button label={t('common.backToJobs')} onPress={actions.openJobs} />
   );
 }
 

@@ -23,7 +23,7 @@ export function RouteMenu({
   const { formatDate } = useFormatter();
   const editActions = useEditActions({ state, actions });
   const editorAction = {
-    label: t(`route.actions.${state.canEdit ? 'editJob' : 'viewPlan'}`),
+    label: t(state.canEdit ? 'jobActions.editPlan' : 'jobActions.viewPlan'),
     icon: state.canEdit ? faPen : faListOl,
     onPress: actions.openEditor,
   };

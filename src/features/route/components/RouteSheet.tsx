@@ -3,10 +3,12 @@ import BottomSheet, {
   type BottomSheetFlatListMethods,
   useBottomSheet,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, useMemo, useRef } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SheetHandle, Touchable } from '../../../components/ui';
-import { useBackButton } from '../../../hooks/useBackButton';
+import type { CellRendererProps } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { SheetHandle, Touchable, useBackButton } from '../../../components/ui';
+import { rowTransition } from '../../../theme/animations';
 import { createThemedStyles } from '../../../theme/ThemeContext';
 import {
   floatingShadow,
@@ -57,6 +59,18 @@ function ToggleHandle(): ReactElement {
   );
 }
 
+function AnimatedCell({
+  style,
+  onLayout,
+  children,
+}: CellRendererProps<TimelineItem>): ReactElement {
+  return (
+    <Animated.View layout={rowTransition} style={style} onLayout={onLayout}>
+      {children}
+    </Animated.View>
+  );
+}
+
 /** The draggable sheet with the virtualized timeline. */
 export function RouteSheet({
   state,
@@ -68,12 +82,14 @@ export function RouteSheet({
   const styles = useStyles();
   const sheetRef = useRef<BottomSheet>(null);
   const listRef = useRef<BottomSheetFlatListMethods>(null);
+  const [initialSnapIndex] = useState(layout.snapIndex);
   const items = useMemo(
     () => buildTimelineItems(state.job, state.phase),
     [state.job, state.phase],
   );
 
-  useBackButton(layout.isExpanded && state.isScreenActive, () =>
+  const isExpanded = layout.snapIndex === SNAP_INDEX.expanded;
+  useBackButton(isExpanded && state.isScreenActive, () =>
     sheetRef.current?.snapToIndex(SNAP_INDEX.resting),
   );
 
@@ -90,7 +106,7 @@ export function RouteSheet({
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
-      index={SNAP_INDEX.resting}
+      index={initialSnapIndex}
       snapPoints={layout.snapPoints}
       enableDynamicSizing={false}
       animateOnMount={false}
@@ -98,7 +114,7 @@ export function RouteSheet({
       backgroundComponent={null}
       handleComponent={ToggleHandle}
       style={styles.sheet}
-      onChange={handleSnap}
+      onChange={state.isScreenActive ? handleSnap : undefined}
     >
       <BottomSheetFlatList<TimelineItem>
         ref={listRef}
@@ -107,6 +123,7 @@ export function RouteSheet({
         renderItem={({ item }) => (
           <TimelineRow item={item} state={state} actions={actions} />
         )}
+        CellRendererComponent={AnimatedCell}
         windowSize={3}
         ListHeaderComponent={header}
         ListFooterComponent={footer}

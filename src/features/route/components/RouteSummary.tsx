@@ -16,7 +16,7 @@ function EmptySummary({ state: { canEdit } }: RouteProps): ReactElement {
     <View style={styles.empty}>
       <IconTile icon={faRoute} size={56} />
       <Text role="heading" variant="headline" align="center">
-        {t('route.empty.title')}
+        {t('common.noStops')}
       </Text>
       <Text color="onSurfaceVariant" align="center">
         {canEdit ? t('route.empty.message') : t('route.empty.readOnlyMessage')}

@@ -20,7 +20,7 @@ export function RouteTopBar({
   const styles = useStyles();
   const top = useSafeAreaInsets().top + spacing.xs;
   const statusText = joinDetails([
-    !isOnline && t('route.offline'),
+    !isOnline && t('sync.status.offline'),
     !canEdit && t('route.readOnly'),
   ]);
   return (

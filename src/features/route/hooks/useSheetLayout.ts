@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { sizes, spacing } from '../../../theme/tokens';
+import { sizes } from '../../../theme/tokens';
 
 export const SNAP_INDEX = { collapsed: 0, resting: 1, expanded: 2 };
 export const SHEET_HANDLE_HEIGHT = 20;
@@ -11,15 +11,19 @@ const RESTING_LIST_HEIGHT = 138;
 const INITIAL_SUMMARY_HEIGHT = 140;
 /** These limits keep part of the map visible with large text. */
 const MAX_COLLAPSED_FRACTION = 0.5;
-const MAX_RESTING_FRACTION = 0.62;
+const MAX_RESTING_FRACTION = 0.72;
 const MIN_RESTING_MAP_HEIGHT = 360;
+/** Stays free above the expanded sheet, so that Undo never covers the next stop. */
+const TOAST_AREA_HEIGHT = 72;
 
 export interface SheetLayout {
   snapPoints: number[];
   /** The height of the sheet, ignoring the snap point that hides the map. */
   mapInset: number;
   bottomInset: number;
-  isExpanded: boolean;
+  snapIndex: number;
+  /** True while the screen has no height, because another screen covers it. */
+  isHidden: boolean;
   setSnapIndex: (snapIndex: number) => void;
   measureContainer: (event: LayoutChangeEvent) => void;
   measureSummary: (event: LayoutChangeEvent) => void;
@@ -35,6 +39,7 @@ export function useSheetLayout(content: {
   const [containerHeight, setContainerHeight] = useState(windowHeight);
   const [summaryHeight, setSummaryHeight] = useState(INITIAL_SUMMARY_HEIGHT);
   const [snapIndex, setSnapIndex] = useState(SNAP_INDEX.resting);
+  const [isHidden, setIsHidden] = useState(false);
 
   const bottomInset = content.hasBottomBar ? 0 : insets.bottom;
   const minHeight = SHEET_HANDLE_HEIGHT + summaryHeight + bottomInset;
@@ -46,12 +51,14 @@ export function useSheetLayout(content: {
     minHeight,
     containerHeight * MAX_COLLAPSED_FRACTION,
   );
+  const expanded =
+    containerHeight - insets.top - sizes.appBar - TOAST_AREA_HEIGHT;
   // The library requires distinct snap points.
   const resting = Math.min(
     minHeight + Math.max(1, listHeight),
     containerHeight * MAX_RESTING_FRACTION,
+    expanded - 1,
   );
-  const expanded = containerHeight - insets.top - sizes.appBar - spacing.sm;
 
   return {
     snapPoints: useMemo(
@@ -60,18 +67,23 @@ export function useSheetLayout(content: {
     ),
     mapInset: snapIndex === SNAP_INDEX.collapsed ? collapsed : resting,
     bottomInset,
-    isExpanded: snapIndex === SNAP_INDEX.expanded,
+    snapIndex,
+    isHidden,
     setSnapIndex,
-    measureContainer: createHeightListener(setContainerHeight),
-    measureSummary: createHeightListener(setSummaryHeight),
+    measureContainer(event) {
+      setIsHidden(event.nativeEvent.layout.height === 0);
+      updateHeight(event, setContainerHeight);
+    },
+    measureSummary: event => updateHeight(event, setSummaryHeight),
   };
 }
 
-/** Ignores the zero height that a screen reports while another one covers it. */
-function createHeightListener(setHeight: (height: number) => void) {
-  return ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
-    if (layout.height > 0) {
-      setHeight(Math.round(layout.height));
-    }
-  };
+/** Ignores the zero height of a hidden screen. */
+function updateHeight(
+  { nativeEvent: { layout } }: LayoutChangeEvent,
+  setHeight: (height: number) => void,
+): void {
+  if (layout.height > 0) {
+    setHeight(Math.round(layout.height));
+  }
 }

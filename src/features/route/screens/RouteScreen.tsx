@@ -1,9 +1,8 @@
 import { type ReactElement, useCallback, useState } from 'react';
 import { JobBanners } from '../../../components/common/JobBanners';
-import { JobFallbackScreen } from '../../../components/common/JobFallbackScreen';
 import type { Job } from '../../../domain/job/types';
+import { JobLoader } from '../../../hooks/JobLoader';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
-import { useJob } from '../../../hooks/useJob';
 import { useJobActions } from '../../../hooks/useJobActions';
 import { useNavigationHandoff } from '../../../hooks/useNavigationHandoff';
 import { usePermissions } from '../../../hooks/usePermissions';
@@ -112,11 +111,12 @@ export function RouteScreen({
   route,
   navigation,
 }: RouteScreenProps): ReactElement {
-  const query = useJob(route.params.jobId);
-  const job = query.data;
-  return job ? (
-    <LoadedRouteScreen key={job.id} job={job} navigation={navigation} />
-  ) : (
-    <JobFallbackScreen query={query} onBack={navigation.goBack} />
+  return (
+    <JobLoader
+      jobId={route.params.jobId}
+      renderJob={job => (
+        <LoadedRouteScreen key={job.id} job={job} navigation={navigation} />
+      )}
+    />
   );
 }

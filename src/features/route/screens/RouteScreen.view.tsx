@@ -54,12 +54,15 @@ export function RouteScreenView({
           sheetHeight={layout.mapInset}
         />
         <RouteTopBar {...routeProps} />
-        <RouteSheet
-          {...routeProps}
-          layout={layout}
-          header={header}
-          footer={footer}
-        />
+        {/* In a container of zero height, the sheet would lose its snap index. */}
+        {!layout.isHidden && (
+          <RouteSheet
+            {...routeProps}
+            layout={layout}
+            header={header}
+            footer={footer}
+          />
+        )}
       </View>
       {hasBottomBar && <RouteBottomBar {...routeProps} />}
     </View>

@@ -54,8 +54,8 @@ export function StopTimes({
     <View style={styles.times}>
       <View style={styles.cells}>
         <TimeCell
-          label={t('stop.times.window')}
-          value={formatWindow(stop) ?? t('stop.times.anyTime')}
+          label={t('common.timeWindow')}
+          value={formatWindow(stop) ?? t('common.anyTime')}
         />
         {arrivalTimeS === null ? (
           <TimeCell label={t('stop.times.bypassed')} value="–" />

@@ -40,7 +40,7 @@ export function StopDetailScreenView(props: StopDetailProps): ReactElement {
           !isWithdrawn && (
             <IconButton
               icon={faPen}
-              label={t('stop.edit')}
+              label={t('common.editStop')}
               onPress={editStop}
             />
           )

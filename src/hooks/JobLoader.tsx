@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { JobFallbackScreen } from '../../../components/common/JobFallbackScreen';
-import type { Job } from '../../../domain/job/types';
-import { useJob } from '../../../hooks/useJob';
+import { JobFallbackScreen } from '../components/common/JobFallbackScreen';
+import type { Job } from '../domain/job/types';
+import { useJob } from './useJob';
 
 interface JobLoaderProps {
   jobId: string;
