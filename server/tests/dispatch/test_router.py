@@ -7,15 +7,8 @@ from sqlalchemy import update
 from siteround.dispatch.models import Dispatch
 from siteround.dispatch.tasks import DispatchStoppedError, StatusWriter, plan_dispatch
 from tests.dispatch.builders import build_dispatch_request, build_dispatch_stop
-from tests.geo.support import HELSINKI_EXTRACT, build_road_graph, run_osrm
 from tests.job_support import build_job
 from tests.responses import get_error
-
-
-@pytest.fixture(scope="module")
-def osrm_url(tmp_path_factory):
-    with run_osrm(build_road_graph(HELSINKI_EXTRACT, tmp_path_factory.mktemp("osrm"))) as url:
-        yield url
 
 
 @pytest.fixture
@@ -57,9 +50,9 @@ def get_outcome(response):
 
 
 def test_the_queued_task_plans_on_road_times(
-    mailbox, admin_client, member, path, osrm_url, monkeypatch
+    mailbox, admin_client, member, path, helsinki_osrm_url, monkeypatch
 ):
-    monkeypatch.setenv("OSRM_URL", osrm_url)
+    monkeypatch.setenv("OSRM_URL", helsinki_osrm_url)
 
     mailbox.run_queued_tasks()
 
@@ -98,9 +91,9 @@ def test_a_dispatch_fails_when_no_worker_updates_it(
 
 
 def test_a_cancelled_dispatch_is_not_planned(
-    admin_client, dispatch_id, path, osrm_url, monkeypatch
+    admin_client, dispatch_id, path, helsinki_osrm_url, monkeypatch
 ):
-    monkeypatch.setenv("OSRM_URL", osrm_url)
+    monkeypatch.setenv("OSRM_URL", helsinki_osrm_url)
     admin_client.delete(path)
 
     plan_dispatch(dispatch_id)
