@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import Field, model_validator
 
 from siteround.dispatch.models import DispatchState
-from siteround.jobs.schemas import DwellMinutes, JobDocument
+from siteround.jobs.schemas import DwellMinutes, JobDocument, check_window_order
 from siteround.schemas import ApiModel, Coordinates, WallClockTime
 
 MAX_STOP_COUNT = 2000
@@ -27,8 +27,7 @@ class DispatchStop(Coordinates):
 
     @model_validator(mode="after")
     def check_window(self) -> Self:
-        if self.window_start and self.window_end and self.window_end <= self.window_start:
-            raise ValueError("windowEnd must be after windowStart")
+        check_window_order(self.window_start, self.window_end)
         return self
 
 

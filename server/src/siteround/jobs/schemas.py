@@ -26,6 +26,11 @@ Total = Annotated[int, Field(ge=0, le=MAX_SAFE_INTEGER)]
 Polyline = Annotated[UserText, Field(max_length=1_000_000)]
 
 
+def check_window_order(window_start: str | None, window_end: str | None) -> None:
+    if window_start and window_end and window_end <= window_start:
+        raise ValueError("windowEnd must be after windowStart")
+
+
 class EntryDocument(ApiModel):
     id: UUID
     stop_id: UUID
@@ -65,8 +70,7 @@ class StopFields(ApiModel):
 
     @model_validator(mode="after")
     def check_window(self) -> Self:
-        if self.window_start and self.window_end and self.window_end <= self.window_start:
-            raise ValueError("windowEnd must be after windowStart")
+        check_window_order(self.window_start, self.window_end)
         return self
 
 

@@ -24,10 +24,11 @@ router = APIRouter(tags=["media"], responses=AUTH_ERRORS | declare_errors(NotFou
 
 BINARY_SCHEMA = {"type": "string", "format": "binary"}
 FORM_SCHEMA = {"type": "object", "properties": {"file": BINARY_SCHEMA}, "required": ["file"]}
-UPLOAD_BODY = {"required": True, "content": {"multipart/form-data": {"schema": FORM_SCHEMA}}}
+FORM_CONTENT = {"multipart/form-data": {"schema": FORM_SCHEMA}}
 FILE_CONTENT = {
     media_format.content_type: {"schema": BINARY_SCHEMA} for media_format in MEDIA_FORMATS.values()
 }
+UPLOAD_BODY = {"required": True, "content": {**FORM_CONTENT, **FILE_CONTENT}}
 
 router.include_router(admin_router.router, responses={200: {"content": FILE_CONTENT}})
 

@@ -52,6 +52,8 @@ def classify_phrases(
     query: Query, span: range, cluster: Cluster, localities: LocalitiesByKey
 ) -> StatusesByPhrase:
     """Omit the names of the businesses at the site."""
+    if not span:
+        return {}
     name_keys = {build_key(row.name) for row in cluster.locations if row.name} - localities.keys()
     known_keys = name_keys | cluster.get_locality_keys("postcode") | localities.keys()
     return {
