@@ -24,60 +24,57 @@ const ADMIN_PAGES = {
   'unknown-page': 'Page not found',
 };
 
-for (const colorScheme of ['light', 'dark'] as const) {
-  test.describe(`no serious axe violation in the ${colorScheme} scheme`, () => {
-    test.use({ colorScheme });
-
-    for (const [path, loadedText] of Object.entries(PUBLIC_PAGES)) {
-      test(path, async ({ page }) => {
-        await page.goto(path);
-        await page.getByText(loadedText).waitFor();
-
-        await expectNoSeriousViolations(page);
-      });
-    }
-
-    for (const [path, loadedText] of Object.entries(ADMIN_PAGES)) {
-      test(path, async ({ consolePage: page, company }) => {
-        await postLink(page, company.member.linkCode);
-        await page.goto(path);
-        await page.getByText(loadedText).waitFor();
-
-        await expectNoSeriousViolations(page);
-      });
-    }
-
-    test('invitation', async ({ page, runCli }) => {
-      const { invitationUrl } = await runCli(...buildCreateCompanyArguments());
-      await page.goto(invitationUrl);
-      await page.getByLabel('New password').waitFor();
+test.describe('no serious axe violation', () => {
+  for (const [path, loadedText] of Object.entries(PUBLIC_PAGES)) {
+    test(path, async ({ page }) => {
+      await page.goto(path);
+      await page.getByText(loadedText).waitFor();
 
       await expectNoSeriousViolations(page);
     });
+  }
 
-    test('account menu', async ({ consolePage: page }) => {
-      await getAccountButton(page).click();
-      await expect(page.getByRole('menu')).toHaveCSS('opacity', '1');
+  for (const [path, loadedText] of Object.entries(ADMIN_PAGES)) {
+    test(path, async ({ consolePage: page, company }) => {
+      await postLink(page, company.member.linkCode);
+      await page.goto(path);
+      await page.getByText(loadedText).waitFor();
 
       await expectNoSeriousViolations(page);
     });
+  }
 
-    for (const actionName of ['Edit', 'Remove']) {
-      test(`${actionName} member dialog`, async ({ consolePage: page }) => {
-        await selectMemberAction(page, 'Mikko Laine', actionName);
-        await expect(page.getByRole('dialog')).toHaveCSS('opacity', '1');
+  test('invitation', async ({ page, runCli }) => {
+    const { invitationUrl } = await runCli(...buildCreateCompanyArguments());
+    await page.goto(invitationUrl);
+    await page.getByLabel('New password').waitFor();
 
-        await expectNoSeriousViolations(page);
-      });
-    }
-
-    test('link code dialog', async ({ consolePage: page }) => {
-      await openLinkCodeForm(page, 'Mikko Laine');
-      await expect(page.getByRole('dialog')).toHaveCSS('opacity', '1');
-      await expectNoSeriousViolations(page);
-
-      await submitLinkCodeForm(page);
-      await expectNoSeriousViolations(page);
-    });
+    await expectNoSeriousViolations(page);
   });
-}
+
+  test('account menu', async ({ consolePage: page }) => {
+    await page.goto('board');
+    await getAccountButton(page).click();
+    await expect(page.getByRole('menu')).toHaveCSS('opacity', '1');
+
+    await expectNoSeriousViolations(page);
+  });
+
+  for (const actionName of ['Edit', 'Remove']) {
+    test(`${actionName} member dialog`, async ({ consolePage: page }) => {
+      await selectMemberAction(page, 'Mikko Laine', actionName);
+      await expect(page.getByRole('dialog')).toHaveCSS('opacity', '1');
+
+      await expectNoSeriousViolations(page);
+    });
+  }
+
+  test('link code dialog', async ({ consolePage: page }) => {
+    await openLinkCodeForm(page, 'Mikko Laine');
+    await expect(page.getByRole('dialog')).toHaveCSS('opacity', '1');
+    await expectNoSeriousViolations(page);
+
+    await submitLinkCodeForm(page);
+    await expectNoSeriousViolations(page);
+  });
+});

@@ -17,23 +17,35 @@ async function getOnlyJob(phone: HeadlessPhone) {
   return phone.getJob(data.jobs[0]);
 }
 
-test('a visit updates the board by fetching only its job', async ({
-  board,
-  firstPhone,
-  job,
-  company,
-}) => {
-  const paths = new Set<string>();
-  await getPin(board, 'Stop 1').waitFor();
-  board.on('request', request => paths.add(new URL(request.url()).pathname));
+test.describe('with the map', () => {
+  test.use({ loadsConsoleMap: true });
 
-  await finishFirstStop(firstPhone, job);
-  await firstPhone.syncAndUpload();
+  test('a visit updates the board by fetching only its job', async ({
+    board,
+    firstPhone,
+    job,
+    company,
+  }) => {
+    const paths = new Set<string>();
+    await getPin(board, 'Stop 1').waitFor();
+    board.on('request', request => paths.add(new URL(request.url()).pathname));
 
-  await expect(getJobCard(board, 'Mikko Laine')).toContainText('1 of 3 done');
-  expect([...paths].filter(path => path.includes('/jobs'))).toEqual([
-    `/admin/members/${company.member.id}/jobs/${job.id}`,
-  ]);
+    await finishFirstStop(firstPhone, job);
+    await firstPhone.syncAndUpload();
+
+    await expect(getJobCard(board, 'Mikko Laine')).toContainText('1 of 3 done');
+    expect([...paths].filter(path => path.includes('/jobs'))).toEqual([
+      `/admin/members/${company.member.id}/jobs/${job.id}`,
+    ]);
+  });
+
+  test('a pin opens its stop on the job page', async ({ board }) => {
+    await getPin(board, 'Stop 3').click();
+
+    await expect(
+      board.getByRole('listitem', { name: 'Stop 3' }),
+    ).toHaveAttribute('aria-current', 'true');
+  });
 });
 
 test('the board catches up after its socket reconnects', async ({
@@ -91,15 +103,6 @@ test('a late stop shows its minutes', async ({ board, firstPhone }) => {
   await firstPhone.syncAndUpload();
 
   await expect(getJobCard(board, 'Late job')).toContainText('7 min late');
-});
-
-test('a pin opens its stop on the job page', async ({ board }) => {
-  await getPin(board, 'Stop 3').click();
-
-  await expect(board.getByRole('listitem', { name: 'Stop 3' })).toHaveAttribute(
-    'aria-current',
-    'true',
-  );
 });
 
 test('a returned job lists its unfinished stops', async ({

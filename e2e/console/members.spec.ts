@@ -12,17 +12,16 @@ async function fillNewMemberName(page: Page, name: string) {
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
 }
 
-for (const name of ['김민준', '</script><img src=x>']) {
-  test(`an added member is listed as ${name}`, async ({
-    consolePage: page,
-  }) => {
-    await fillNewMemberName(page, name);
+test('an added member is listed under the typed name', async ({
+  consolePage: page,
+}) => {
+  const name = '김민준 </script><img src=x>';
+  await fillNewMemberName(page, name);
 
-    await getDialogButton(page, 'Add member').click();
+  await getDialogButton(page, 'Add member').click();
 
-    await expect(page.getByRole('row', { name })).toContainText('Field member');
-  });
-}
+  await expect(page.getByRole('row', { name })).toContainText('Field member');
+});
 
 test('an administrator requires an email address', async ({
   consolePage: page,

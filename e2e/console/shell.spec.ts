@@ -25,9 +25,10 @@ test('an ended session leads to sign-in', async ({ consolePage: page }) => {
 test('the selected language survives a reload', async ({
   consolePage: page,
 }) => {
+  await page.goto('members');
   await selectAccountMenuItem(page, '한국어');
 
-  await page.goto('members');
+  await page.reload();
 
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('구성원');
 });

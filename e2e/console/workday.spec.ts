@@ -39,6 +39,7 @@ test("a new company's first dispatched visit shows its photo on the board withou
   await submitLinkCode(phonePage, linkCode);
   await phonePage.getByText('No jobs yet').waitFor();
 
+  await page.getByRole('link', { name: 'Dispatch', exact: true }).click();
   await prepareDispatch(page, STOP_LIST, ['Aino Aalto']);
   await planRoutes(page);
   await getButton(page, 'Send 1 job').click();

@@ -1,8 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import axe from 'axe-core';
 
-/** Fails when axe-core finds a serious or critical violation on `page`. */
-export async function expectNoSeriousViolations(page: Page): Promise<void> {
+async function listSeriousViolations(page: Page): Promise<string[]> {
   // A transition in progress would distort the measured contrast.
   await expect
     .poll(() =>
@@ -13,14 +12,29 @@ export async function expectNoSeriousViolations(page: Page): Promise<void> {
       ),
     )
     .toBe(false);
-  // Unlike a script element, evaluate is exempt from the Content-Security-Policy.
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate<axe.AxeResults>('axe.run()');
-
-  const descriptions = violations
+  const { violations } = await page.evaluate<axe.AxeResults>(
+    "axe.run({ resultTypes: ['violations'] })",
+  );
+  return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>
       nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`),
     );
-  expect(descriptions, `axe violations on ${page.url()}`).toEqual([]);
+}
+
+/** Runs axe-core on the console's current page, in light and in dark. */
+export async function expectNoSeriousViolations(page: Page): Promise<void> {
+  // Unlike a script element, evaluate is exempt from the Content-Security-Policy.
+  await page.evaluate(axe.source);
+  for (const colorScheme of ['light', 'dark'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await expect(page.locator('html')).toHaveAttribute(
+      'data-mantine-color-scheme',
+      colorScheme,
+    );
+    expect(
+      await listSeriousViolations(page),
+      `axe violations on ${page.url()} in the ${colorScheme} scheme`,
+    ).toEqual([]);
+  }
 }

@@ -10,7 +10,6 @@ export const STOP_LIST = [
 ];
 
 export async function uploadStopList(page: Page, lines: string[]) {
-  await page.getByRole('link', { name: 'Dispatch', exact: true }).click();
   await page.getByLabel('Spreadsheet').setInputFiles({
     name: 'stops.csv',
     mimeType: 'text/csv',

@@ -35,8 +35,10 @@ interface Fixtures {
   ) => Promise<Phone>;
   /** A phone that is linked as `company.member`. */
   phone: Phone;
-  /** The console, signed in as `company.admin`. */
+  /** A blank page with the console session of `company.admin`. */
   consolePage: Page;
+  /** Off by default, because the map takes seconds to render without a GPU. */
+  loadsConsoleMap: boolean;
   mailbox: Mailbox;
   /** Runs the operator CLI and returns its parsed output. */
   runCli: (...args: string[]) => Promise<Record<string, string>>;
@@ -85,14 +87,20 @@ export const test = base.extend<Fixtures>({
   phone: async ({ createPhone, company }, provide) =>
     provide(await createPhone(company.member)),
 
-  async consolePage({ page, stack, company }, provide) {
+  loadsConsoleMap: [false, { option: true }],
+
+  async consolePage({ page, stack, company, loadsConsoleMap }, provide) {
     const { email, password } = company.admin;
     await page.request.post(`${stack.urls.api}/admin/session`, {
       data: { email, password },
       headers: { 'X-Requested-With': 'e2e' },
       failOnStatusCode: true,
     });
-    await page.goto(stack.urls.console);
+    if (!loadsConsoleMap) {
+      await page.route('**/console/map/index.html', route =>
+        route.fulfill({ contentType: 'text/html', body: '' }),
+      );
+    }
     await provide(page);
   },
 
