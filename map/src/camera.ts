@@ -18,6 +18,8 @@ const INTERACTIVE_MARGINS = { top: 42, side: 32, bottom: CONTROLS_HEIGHT + 6 };
 const PREVIEW_MARGINS = { top: 20, side: 36, bottom: 32 };
 /** MapLibre refuses a fit whose padding leaves no space. */
 const MAX_PADDING_FRACTION = 0.9;
+/** Below this zoom, the streets of a preview are too small to recognise. */
+const MIN_PREVIEW_ZOOM = 13.4;
 
 export interface Camera {
   /** Keeps the routes fitted, unless the user has moved the map. */
@@ -26,14 +28,8 @@ export interface Camera {
   setCenter(center: Coordinates, zoom?: number): void;
 }
 
-/** A preview is short, so it fits only its pins and not the whole route. */
-function computeBounds({ mode, routes }: MapScene, features: RouteFeature[]) {
+function computeBounds({ routes }: MapScene, features: RouteFeature[]) {
   const bounds = new LngLatBounds();
-  const pins = routes.flatMap(route => route.pins);
-  if (mode === 'preview' && pins.length > 0) {
-    pins.forEach(pin => bounds.extend(pin));
-    return bounds;
-  }
   routes.forEach(({ start }) => bounds.extend(start));
   for (const { geometry } of features) {
     const positions =
@@ -65,11 +61,29 @@ export function createCamera(map: MapLibreMap, initialScene: MapScene): Camera {
   let bounds = new LngLatBounds();
   let isAutoFitEnabled = initialScene.initialCenter === null;
 
+  /** Returns the bounds of as many leading pins as fit at `MIN_PREVIEW_ZOOM`. */
+  function findPreviewBounds(
+    padding: PaddingOptions,
+  ): LngLatBounds | undefined {
+    const pins = scene.routes.flatMap(route => route.pins);
+    for (let pinCount = pins.length; pinCount > 0; pinCount--) {
+      const pinBounds = new LngLatBounds();
+      pins.slice(0, pinCount).forEach(pin => pinBounds.extend(pin));
+      const zoom = map.cameraForBounds(pinBounds, { padding })?.zoom ?? 0;
+      if (zoom >= MIN_PREVIEW_ZOOM) {
+        return pinBounds;
+      }
+    }
+  }
+
   function applyAutoFit(duration: number): void {
     // The page has no size while another screen hides it.
     if (isAutoFitEnabled && !bounds.isEmpty() && window.innerWidth > 0) {
-      map.fitBounds(bounds, {
-        padding: computePadding(scene, map.getCanvas().clientHeight),
+      const padding = computePadding(scene, map.getCanvas().clientHeight);
+      const previewBounds =
+        scene.mode === 'preview' ? findPreviewBounds(padding) : undefined;
+      map.fitBounds(previewBounds ?? bounds, {
+        padding,
         maxZoom: STREET_ZOOM,
         linear: true,
         duration,
