@@ -28,7 +28,7 @@ export async function createJob(page: Page, name: string): Promise<void> {
 }
 
 /** Starts and ends in the editor. */
-export async function addStops(page: Page, addresses: string[]): Promise<void> {
+async function addStops(page: Page, addresses: string[]): Promise<void> {
   await getButton(page, 'Add address').click();
   for (const address of addresses) {
     await pickAddress(page, address);

@@ -8,7 +8,7 @@ import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
 /** The action wraps below the text rather than making it narrower. */
-const MIN_CONTENT_WIDTH = 184;
+const MIN_CONTENT_WIDTH = 200;
 
 interface BannerProps {
   tone: Tone;

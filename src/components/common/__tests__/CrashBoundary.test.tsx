@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createFakePlatform } from '../../../../testing/createFakePlatform';
+import { pressButton } from '../../../../testing/pressButton';
 import { renderWithServices } from '../../../../testing/renderWithServices';
 import { Text } from '../../ui';
 import { CrashBoundary } from '../CrashBoundary';
@@ -34,7 +35,7 @@ it('renders its children again after Try again', async () => {
   const { Child } = await renderFailingChild();
   Child.mockImplementation(() => <Text>Recovered</Text>);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(screen.getByText('Recovered')).toBeOnTheScreen();
 });
