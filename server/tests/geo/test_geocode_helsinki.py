@@ -186,3 +186,7 @@ def test_nearby_uses_the_region_center_for_a_point_outside_it(device_client):
     places = device_client.post("/nearby", json={"near": OUTSIDE_REGION}).json()["places"]
 
     assert places[0]["address"] == "Aleksanterinkatu 17, Helsinki"
+
+
+def test_list_of_two_house_numbers_is_ambiguous(geocode_text):
+    assert geocode_text("Bulevardi 8,5")["status"] == "ambiguous"

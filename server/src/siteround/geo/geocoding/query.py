@@ -46,6 +46,8 @@ REPLACEMENTS = [
     (re.compile(rf"\b\d+(?:\.|st|nd|rd|th|e)? ?(?:{FLOOR_WORDS})\b(?!\.? ?\d\d?\b)"), ","),
     (re.compile(rf"\b(?:{FLOOR_WORDS}|{FLAT_WORDS})\b[. #]*(?:[a-z]?\d+[a-z]?|[a-z])\b"), ","),
     (re.compile(r"\b(?:ground|first|second|third|top) floor\b|\b[a-z][- ](?:rappu|porras)\b"), ","),
+    # "8,5" lists two house numbers, so it must not match 8 alone.
+    (re.compile(r"(?<=\d),(?=\d{1,3}(?:,|$))"), "/"),
 ]
 SEGMENT_SEPARATORS = frozenset(",;()[]|\n\t")
 
