@@ -29,7 +29,7 @@ x-server: &server
     SMTP_USERNAME: ${SMTP_USERNAME:-}
     SMTP_PASSWORD: ${SMTP_PASSWORD:-}
     SMTP_STARTTLS: ${SMTP_STARTTLS:-}
-    WEB_CONCURRENCY: ${API_PROCESS_COUNT:-3}
+    WEB_CONCURRENCY: ${API_PROCESS_COUNT:-4}
     # The host's TLS proxy connects from the gateway of this subnet.
     FORWARDED_ALLOW_IPS: &subnet ${NETWORK_SUBNET:-172.29.84.0/24}
   volumes:
