@@ -8,6 +8,7 @@ export default defineConfig({
   globalSetup: './support/globalSetup.ts',
   outputDir: `../test-results/${process.env.E2E_RUN_ID}`,
   fullyParallel: true,
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,
