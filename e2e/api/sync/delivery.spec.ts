@@ -121,23 +121,22 @@ test('an edit reaches a phone on another API process by itself', async ({
   secondPhone,
   job,
 }) => {
-  const indexRoutes: string[] = [];
-  secondPhone.interceptRequest = async (sendRequest, route) => {
-    const response = await sendRequest();
-    indexRoutes.push(...(route === 'GET /jobs' ? [route] : []));
-    return response;
-  };
   firstPhone.services.sync.start();
   secondPhone.services.sync.start();
-  // One pull follows the launch, and one the opening of the socket.
-  await expect.poll(() => indexRoutes).toHaveLength(2);
+  await expect.poll(() => secondPhone.hasEventSubscription()).toBe(true);
+  await secondPhone.syncAndUpload();
+  const requestedRoutes: string[] = [];
+  secondPhone.interceptRequest = (sendRequest, route) => {
+    requestedRoutes.push(route);
+    return sendRequest();
+  };
 
   await firstPhone.editJob(job, buildRenameEdit('Renamed'));
 
   await expect
     .poll(() => secondPhone.getJob(job))
     .toMatchObject({ name: 'Renamed' });
-  expect(indexRoutes).toHaveLength(2);
+  expect(requestedRoutes).toEqual([`GET /jobs/${job.id}`]);
 });
 
 test('a deleted job leaves the other phone after its unsent work is accepted', async ({

@@ -15,11 +15,20 @@ import {
 import { noop } from '../../../../testing/noop';
 import { waitUntilIdle } from '../../../../testing/waitUntilIdle';
 
+/** The access tokens whose event socket the server has confirmed. */
+const subscribedTokens = new Set<string | undefined>();
+
 /** Like React Native's, it does not throw an error that has no listener. */
 class PhoneWebSocket extends WebSocket {
   constructor(url: string) {
     super(url);
     this.on('error', noop);
+  }
+
+  send(message: string) {
+    const { accessToken } = JSON.parse(message);
+    this.once('message', () => subscribedTokens.add(accessToken));
+    super.send(message);
   }
 }
 
@@ -71,6 +80,11 @@ export class HeadlessPhone {
     const { sync, store } = this.services;
     await sync.syncNow();
     await waitUntilIdle(store);
+  }
+
+  hasEventSubscription() {
+    const { session } = this.services.store.getState();
+    return subscribedTokens.has(session?.accessToken);
   }
 
   getJob({ id }: Pick<Job, 'id'>) {
