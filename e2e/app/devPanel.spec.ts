@@ -72,8 +72,9 @@ test("Reset demo restores the company's scope", async ({ page }) => {
     page.waitForResponse(
       response => response.request().method() === 'PATCH' && response.ok(),
     ),
-    exportSwitch.uncheck(),
+    exportSwitch.click(),
   ]);
+  await expect(exportSwitch).not.toBeChecked();
 
   await resetDemo(page);
 
